@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+
+export default {
+    start(loadApp) {
+        registerRootComponent(loadApp());
+    },
+};

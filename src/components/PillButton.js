@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+import { palette, shared } from '../styles/theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+// `kind` is main, outline or plain.
+export default function PillButton({ label, icon, kind = 'main', style, ...props }) {
+    const color = kind === 'main' ? palette.white : palette.deepRaspberry;
+    return (
+        <Touchable
+            aria-label={label}
+            style={[shared.centred, styles.pill, styles[kind], style]}
+            {...props}
+        >
+            {icon && <Icon name={icon} color={color} />}
+            <AppText variant="bold" maxFontSizeMultiplier={1.6} style={[styles.label, { color }]}>
+                {label}
+            </AppText>
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    pill: {
+        flexDirection: 'row',
+        gap: 8,
+        paddingHorizontal: 16,
+        paddingVertical: 6,
+        borderRadius: 26,
+    },
+    main: { backgroundColor: palette.raspberry },
+    outline: { backgroundColor: palette.white, borderColor: palette.raspberry, borderWidth: 2 },
+    plain: { paddingHorizontal: 10 },
+    label: { flexShrink: 1, textAlign: 'center' },
+});

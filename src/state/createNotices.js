@@ -1,0 +1,24 @@
+import storage from '../api/storage';
+
+// Owns `toast`, the passing message, and the writes that report their failure through it.
+export default function createNotices(store) {
+    store.set({ toast: null });
+
+    const toast = (message) => store.set({ toast: { message } });
+
+    return {
+        toast,
+        dismiss: () => store.set({ toast: null }),
+
+        // Never rejects: a failed write is shown, and the state in memory carries on.
+        async persist(key, data) {
+            try {
+                await storage.write(key, data);
+                return true;
+            } catch {
+                toast("Couldn't store your changes. They last until the app closes.");
+                return false;
+            }
+        },
+    };
+}

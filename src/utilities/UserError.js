@@ -1,0 +1,2 @@
+// A failure whose message is written for the person using the app, and is shown as it stands.
+export default class UserError extends Error {}

@@ -1,0 +1,19 @@
+// Doubles for the native modules that hold no photos.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+    require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+    'react-native-safe-area-context',
+    () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// A phone's CPU surface is premultiplied (JsiSkSurfaceFactory.h), as the browser twin's is.
+// The one that Skia's Jest set-up offers is not.
+beforeAll(() => {
+    const { Skia } = require('@shopify/react-native-skia');
+    Skia.Surface.Make = require('../../../src/api/graphics.web').default.makeSurface;
+});
+
+beforeEach(() => AsyncStorage.clear());

@@ -1,0 +1,6 @@
+import fc from 'fast-check';
+import './doubles/device';
+import './doubles/files';
+import './doubles/faceDetection';
+
+fc.configureGlobal({ seed: 20270106 });
