@@ -1,0 +1,72 @@
+// The native module itself: the wrapper's own class swallows errors.
+import mlKit from '@infinitered/react-native-mlkit-face-detection/build/module/RNMLKitFaceDetectionModule';
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import files from './files';
+
+// The default minimum, a tenth of the image's width, misses group photos.
+const OPTIONS = { performanceMode: 'accurate', minFaceSize: 0.04 };
+
+let initialised;
+const tiles = new Set();
+
+const initialise = () => (initialised ??= mlKit.initialize(OPTIONS));
+
+async function cutTile(uri, { area, width, height }) {
+    const context = ImageManipulator.manipulate(uri);
+    let image;
+    try {
+        context.crop({ originX: area.x, originY: area.y, width: area.w, height: area.h });
+        context.resize({ width, height });
+        image = await context.renderAsync();
+        return new File((await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.92 })).uri);
+    } finally {
+        image?.release();
+        context.release();
+    }
+}
+
+function deleteTile(tile) {
+    tiles.delete(tile);
+    if (tile.exists) {
+        tile.delete();
+    }
+}
+
+const detector = {
+    lanes: 1,
+    levels: [
+        { side: 1600, maxZoom: 4 },
+        { side: 4000, maxZoom: 4, tile: 2200, overlap: 320 },
+    ],
+
+    async warmUp() {
+        await initialise().catch(detector.reset);
+    },
+
+    async scan(preview, pass) {
+        await initialise();
+        const tile = await cutTile(files.uri(preview.name), pass);
+        tiles.add(tile);
+        try {
+            const { faces } = await mlKit.detectFaces(tile.uri);
+            return faces.map(({ frame: { origin, size } }) => ({
+                x: origin.x,
+                y: origin.y,
+                w: size.x,
+                h: size.y,
+                confidence: 1,
+            }));
+        } finally {
+            deleteTile(tile);
+        }
+    },
+
+    // ML Kit cannot be cancelled, so a hung detector is left behind for a new one.
+    reset() {
+        initialised = undefined;
+        tiles.forEach(deleteTile);
+    },
+};
+
+export default detector;
