@@ -1,0 +1,41 @@
+import fc from 'fast-check';
+import { regionCover } from '../../src/editing/covers';
+import { strokeAlong } from '../../src/editing/strokes';
+
+// Hundredths, spread evenly. fast-check's own doubles crowd around zero.
+export const number = (min, max) =>
+    fc.integer({ min: Math.round(min * 100), max: Math.round(max * 100) }).map((n) => n / 100);
+
+export const point = ({ width, height }, margin = 0) =>
+    fc.record({ x: number(-margin, width + margin), y: number(-margin, height + margin) });
+
+export const style = fc.record({
+    type: fc.constantFrom('blur', 'pixelate', 'bar', 'emoji'),
+    intensity: fc.integer({ min: 1, max: 10 }),
+    emoji: fc.constantFrom('🙂', '🐱'),
+});
+
+// A rectangle that may hang over the photo's edges.
+export const bounds = (size) =>
+    fc
+        .tuple(point(size), number(4, size.width / 2), number(4, size.height / 2))
+        .map(([{ x, y }, w, h]) => ({ x: x - w / 2, y: y - h / 2, w, h }));
+
+export const stroke = (size) =>
+    fc
+        .tuple(fc.array(point(size), { minLength: 1, maxLength: 6 }), number(4, 30))
+        .map(([line, width]) => strokeAlong(line, width));
+
+export const region = (size) =>
+    fc.oneof(fc.record({ kind: fc.constant('rect'), bounds: bounds(size) }), stroke(size));
+
+export const cover = (size) =>
+    fc
+        .tuple(
+            fc.oneof(
+                region(size),
+                fc.record({ kind: fc.constant('ellipse'), bounds: bounds(size) }),
+            ),
+            style,
+        )
+        .map(([shape, look]) => regionCover(shape, look));

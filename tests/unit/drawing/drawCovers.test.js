@@ -1,0 +1,126 @@
+import fc from 'fast-check';
+import { mean, range } from 'lodash';
+import graphics from '../../../src/api/graphics';
+import { cellSize, distanceToCover } from '../../../src/editing/covers';
+import { distanceToRect, inflate } from '../../../src/editing/geometry';
+import * as any from '../../support/arbitraries';
+import { covered, imageOf, pointsOf } from '../../support/skiaPixels';
+
+const SIZE = { width: 120, height: 90 };
+const RUNS = { numRuns: 40 };
+
+const noise = (x, y) => [(x * 97 + y * 57) % 256, (x * x + y * 31) % 256, (x * y * 7) % 256];
+const checks = (x, y) => ((x + y) % 2 ? [255, 255, 255] : [0, 0, 0]);
+const rect = (bounds, type, intensity) => ({ shape: 'rect', bounds, style: { type, intensity } });
+const inside = (cover) => (spot) => distanceToCover(spot, cover) === 0;
+
+afterEach(() => jest.restoreAllMocks());
+
+test('blur and pixelate cells follow their formulas', () => {
+    const photo = { width: 4000, height: 3000 };
+    const bounds = { x: 0, y: 0, w: 500, h: 300 };
+    expect(cellSize(rect(bounds, 'blur', 7), photo)).toBeCloseTo(3 * 42);
+    expect(cellSize(rect(bounds, 'pixelate', 8), photo)).toBeCloseTo(480);
+    expect(cellSize(rect(bounds, 'pixelate', 1), { width: 100, height: 80 })).toBe(4);
+});
+
+test('every pixel inside a cover is opaque, even on a transparent photo', () => {
+    const clear = imageOf(SIZE, (x) => (x < 60 ? [0, 0, 0, 0] : [40, 0, 0, 60]));
+    fc.assert(
+        fc.property(any.cover(SIZE), (cover) => {
+            const { at } = covered(clear, [cover]);
+            expect(pointsOf(SIZE, inside(cover)).filter(([x, y]) => at(x, y)[3] < 255)).toEqual([]);
+        }),
+        RUNS,
+    );
+});
+
+test('pixels away from a cover are untouched', () => {
+    const photo = imageOf(SIZE, noise);
+    fc.assert(
+        fc.property(any.cover(SIZE), (cover) => {
+            const { at } = covered(photo, [cover]);
+            const away = pointsOf(SIZE, (spot) => distanceToRect(spot, inflate(cover.bounds, 2)));
+            expect(away.filter(([x, y]) => `${at(x, y)}` !== `${noise(x, y)},255`)).toEqual([]);
+        }),
+        RUNS,
+    );
+});
+
+test.each(['blur', 'pixelate'])('a corner region in %s leaves no checks at the border', (type) => {
+    const cover = rect({ x: 0, y: 0, w: 50, h: 40 }, type, 7);
+    const { at } = covered(imageOf(SIZE, checks), [cover]);
+    const greys = pointsOf(SIZE, inside(cover)).map(([x, y]) => at(x, y)[0]);
+    expect(Math.min(...greys)).toBeGreaterThan(105);
+    expect(Math.max(...greys)).toBeLessThan(150);
+});
+
+test("a face cut by the photo's edge keeps the ellipse of its whole box", () => {
+    const bounds = { x: -30, y: 10, w: 60, h: 70 };
+    const { at } = covered(imageOf(SIZE, noise), [{ ...rect(bounds, 'bar'), shape: 'ellipse' }]);
+    expect(range(12, 78).map((y) => at(0, y)[0])).toEqual(Array(66).fill(0));
+});
+
+test('a pixelate block is the average of its pixels', () => {
+    const size = { width: 400, height: 300 };
+    const speckled = (x, y) => [x % 5 === 0 ? 250 : 0, (x * 3) % 256, y % 256];
+    const bounds = { x: 40, y: 30, w: 240, h: 180 };
+    const { at } = covered(imageOf(size, speckled), [rect(bounds, 'pixelate', 10)]);
+    for (const left of range(40, 280, 60)) {
+        for (const top of range(30, 210, 60)) {
+            const block = range(3600).map((i) =>
+                speckled(left + (i % 60), top + Math.floor(i / 60)),
+            );
+            expect(at(left + 59, top + 59)).toEqual(at(left, top));
+            for (const channel of range(3)) {
+                const average = mean(block.map((colour) => colour[channel]));
+                expect(Math.abs(at(left, top)[channel] - average)).toBeLessThan(3);
+            }
+        }
+    }
+});
+
+test('a blur keeps nothing that is finer than its cells', () => {
+    const size = { width: 300, height: 300 };
+    const cover = rect({ x: 0, y: 0, w: 300, h: 300 }, 'blur', 5);
+    // Both halves of each 90 px cell swap places, which a plain Gaussian would show.
+    const stripes = (phase) => (x) => Array(3).fill((x + 30 + phase) % 90 < 45 ? 255 : 0);
+    const [a, b] = [0, 45].map((phase) => covered(imageOf(size, stripes(phase)), [cover]));
+    const gaps = range(130, 170).map((x) => Math.abs(a.at(x, 150)[0] - b.at(x, 150)[0]));
+    expect(Math.max(...gaps)).toBeLessThan(20);
+});
+
+test('nothing under a black bar reaches the picture, whatever overlaps it', () => {
+    const bar = any.cover(SIZE).map((cover) => ({ ...cover, style: { type: 'bar' } }));
+    fc.assert(
+        fc.property(bar, fc.array(any.cover(SIZE), { maxLength: 3 }), (secret, others) => {
+            const isSecret = (x, y) => inside(secret)({ x: x + 0.5, y: y + 0.5 });
+            const altered = (x, y) => (isSecret(x, y) ? [255, 0, 255] : noise(x, y));
+            const [a, b] = [noise, altered].map((colourAt) =>
+                covered(imageOf(SIZE, colourAt), [secret, ...others]),
+            );
+            expect(Buffer.from(a.data).equals(b.data)).toBe(true);
+            const lit = pointsOf(SIZE, inside(secret)).filter(([x, y]) => a.at(x, y)[0] > 0);
+            expect(lit).toEqual([]);
+        }),
+        RUNS,
+    );
+});
+
+test('a weak blur drawn over a strong one does not weaken it', () => {
+    const photo = imageOf(SIZE, noise);
+    const strong = rect({ x: 30, y: 20, w: 50, h: 50 }, 'blur', 10);
+    const weak = rect({ x: 0, y: 0, w: 120, h: 90 }, 'blur', 1);
+    const [alone, both] = [[strong], [strong, weak]].map((covers) => covered(photo, covers));
+    const spots = pointsOf(SIZE, inside(strong));
+    expect(spots.map(([x, y]) => both.at(x, y))).toEqual(spots.map(([x, y]) => alone.at(x, y)));
+});
+
+test('drawing throws when Skia has no surface to give', () => {
+    const photo = imageOf(SIZE, noise);
+    const real = graphics.makeSurface;
+    const { Skia } = require('@shopify/react-native-skia');
+    const surface = real(SIZE.width, SIZE.height);
+    jest.spyOn(Skia.Surface, 'Make').mockReturnValueOnce(surface).mockReturnValue(null);
+    expect(() => covered(photo, [rect({ x: 0, y: 0, w: 50, h: 50 }, 'blur', 7)])).toThrow();
+});
