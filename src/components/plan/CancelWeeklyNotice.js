@@ -1,0 +1,27 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { CANCEL_WEEKLY } from '../../plans/wording';
+import { shared } from '../../styles/theme';
+import AppText from '../AppText';
+import Banner from '../Banner';
+import PillButton from '../PillButton';
+import PaywallArt from './PaywallArt';
+
+// Takes the Paywall's place when Lifetime arrives while Weekly still renews.
+export default function CancelWeeklyNotice({ onManage, onContinue }) {
+    return (
+        <ScrollView contentContainerStyle={[shared.column, styles.notice]}>
+            <PaywallArt />
+            <AppText role="heading" variant="title" style={styles.title}>
+                Lifetime is yours
+            </AppText>
+            <Banner message={CANCEL_WEEKLY} />
+            <PillButton label="Manage" icon="external-link" onPress={onManage} />
+            <PillButton kind="outline" label="Continue" onPress={onContinue} />
+        </ScrollView>
+    );
+}
+
+const styles = StyleSheet.create({
+    notice: { flexGrow: 1, justifyContent: 'center' },
+    title: { textAlign: 'center' },
+});

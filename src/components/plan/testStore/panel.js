@@ -1,0 +1,2 @@
+// A named export, which is undefined in a release bundle (metro.config.js).
+export { default as TestStorePanel } from './TestStorePanel';

@@ -1,0 +1,49 @@
+// What the store's last answer is worth at a given moment. Times are in the store's milliseconds.
+import { WEEK } from '../utilities/durations';
+
+export const OFFLINE_TRUST = WEEK;
+
+export const NO_ENTITLEMENT = {
+    active: false,
+    plan: 'none',
+    expiresAt: null,
+    lastCheckedAt: 0,
+    phase: null,
+    weeklyRenews: false,
+    pendingPlan: null,
+};
+
+export const isEntitlement = (value) =>
+    ['none', 'weekly', 'lifetime'].includes(value?.plan) &&
+    Number.isFinite(value.lastCheckedAt) &&
+    (value.plan !== 'weekly' || Number.isFinite(value.expiresAt));
+
+// One of free, trial, renewing, ending, grace, lifetime and unconfirmed.
+export function statusAt({ plan, expiresAt, lastCheckedAt, phase, weeklyRenews }, now) {
+    if (plan === 'none') {
+        return 'free';
+    }
+    if (plan === 'weekly' && expiresAt <= now) {
+        // Only the store knows whether it renewed.
+        return weeklyRenews ? 'unconfirmed' : 'free';
+    }
+    if (now - lastCheckedAt > OFFLINE_TRUST) {
+        return 'unconfirmed';
+    }
+    if (plan === 'lifetime') {
+        return 'lifetime';
+    }
+    if (!weeklyRenews) {
+        return 'ending';
+    }
+    return phase === 'trial' || phase === 'grace' ? phase : 'renewing';
+}
+
+export const unlocks = (status) => status !== 'free' && status !== 'unconfirmed';
+
+// The first moment at which an entitlement stops unlocking, unless the store is asked again.
+export const lapsesAt = ({ expiresAt, lastCheckedAt }) =>
+    Math.min(expiresAt ?? Infinity, lastCheckedAt + OFFLINE_TRUST + 1);
+
+// A store does not end Weekly when Lifetime is bought: its owner has to.
+export const paysForBoth = ({ plan, weeklyRenews }) => plan === 'lifetime' && weeklyRenews;

@@ -1,0 +1,101 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import AppText from '../components/AppText';
+import IconButton from '../components/IconButton';
+import Page from '../components/Page';
+import PillButton from '../components/PillButton';
+import CancelWeeklyNotice from '../components/plan/CancelWeeklyNotice';
+import CheckoutBar from '../components/plan/CheckoutBar';
+import PaywallPitch from '../components/plan/PaywallPitch';
+import PlanChoice from '../components/plan/PlanChoice';
+import useCheckout from '../components/plan/useCheckout';
+import Waiting from '../components/plan/Waiting';
+import { paysForBoth } from '../plans/entitlement';
+import { describeNeed, NO_MONEY } from '../plans/wording';
+import { useApp } from '../state/AppContext';
+import { palette, shared } from '../styles/theme';
+
+// With text this much enlarged, a fixed foot would leave no room for the plans.
+const LARGE_TEXT = 1.3;
+
+export default function Paywall({ navigation }) {
+    const { plan, actions } = useApp();
+    const checkout = useCheckout();
+    const focused = useIsFocused();
+    const largeText = useWindowDimensions().fontScale >= LARGE_TEXT;
+
+    const { heldPlan } = checkout;
+    const [heldOnArrival] = useState(heldPlan);
+    const gained = heldPlan === 'lifetime' || (heldPlan !== null && heldPlan !== heldOnArrival);
+    const mustCancel = gained && paysForBoth(plan.entitlement);
+
+    // Does nothing once the Paywall is on its way out, so a double tap closes one screen.
+    const close = () => navigation.isFocused() && navigation.goBack();
+
+    // It leaves when a plan arrives, however that came about, but not from under the Terms.
+    useEffect(() => {
+        if (gained && !mustCancel && focused) {
+            navigation.goBack();
+        }
+    }, [gained, mustCancel, focused, navigation]);
+
+    useEffect(() => actions.plan.paywallClosed, [actions.plan]);
+
+    const bar = !mustCancel && <CheckoutBar checkout={checkout} />;
+    const legalLink = (label, page) => (
+        <PillButton
+            kind="plain"
+            label={label}
+            onPress={() => navigation.navigate('Legal', { page })}
+        />
+    );
+
+    return (
+        <Page
+            title="Go unlimited"
+            action={<IconButton label="Close" icon="x" color={palette.white} onPress={close} />}
+            footer={!largeText && bar}
+        >
+            {mustCancel ? (
+                <CancelWeeklyNotice onManage={actions.plan.manage} onContinue={close} />
+            ) : (
+                <ScrollView contentContainerStyle={styles.scroll}>
+                    <View style={[shared.column, styles.offer]}>
+                        <PaywallPitch need={describeNeed(plan)} />
+                        {checkout.loading && (
+                            <Waiting label="Loading plans…" style={styles.loading} />
+                        )}
+                        {checkout.plans && (
+                            <PlanChoice
+                                plans={checkout.plans}
+                                chosenId={checkout.chosen?.id}
+                                heldPlan={heldPlan}
+                                disabled={Boolean(plan.busy)}
+                                onChoose={checkout.choose}
+                            />
+                        )}
+                        <View>
+                            <AppText variant="small" style={styles.note}>
+                                {NO_MONEY}
+                            </AppText>
+                            <View style={[shared.row, styles.links]}>
+                                {legalLink('Terms', 'terms')}
+                                {legalLink('Privacy', 'privacy')}
+                            </View>
+                        </View>
+                    </View>
+                    {largeText && bar}
+                </ScrollView>
+            )}
+        </Page>
+    );
+}
+
+const styles = StyleSheet.create({
+    scroll: { flexGrow: 1, justifyContent: 'center' },
+    offer: { paddingTop: 10, paddingBottom: 0 },
+    loading: { minHeight: 142, borderRadius: 10, backgroundColor: palette.offWhite },
+    note: { textAlign: 'center' },
+    links: { flexWrap: 'wrap', justifyContent: 'center' },
+});
