@@ -5,6 +5,8 @@ const COMPILED = [
     '@?expo',
     '@shopify/react-native-skia',
     '@infinitered',
+    'exifreader',
+    'image-dimensions',
     'nanoid',
     'standard-navigation',
 ];

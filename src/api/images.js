@@ -1,0 +1,116 @@
+import { File } from 'expo-file-system';
+import { Image } from 'expo-image';
+import { FlipType, ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import files from './files';
+import skiaCodec from './images/skiaCodec';
+
+const DETAIL_QUALITY = 0.95;
+
+// Renders `source` after `edit` has set up the context. The caller must release the result.
+async function render(source, edit) {
+    const context = ImageManipulator.manipulate(source);
+    try {
+        edit(context);
+        const image = await context.renderAsync();
+        return { image, release: () => [image, context].forEach((held) => held.release()) };
+    } catch (error) {
+        context.release();
+        throw error;
+    }
+}
+
+// Android resizes from the four nearest pixels only, which averages properly by halves and no more.
+function shrink(context, from, to) {
+    let { width, height } = from;
+    while (width > to.width || height > to.height) {
+        width = Math.max(to.width, Math.ceil(width / 2));
+        height = Math.max(to.height, Math.ceil(height / 2));
+        context.resize({ width, height });
+    }
+}
+
+// Writes a file in the manipulator's own folder.
+async function saveCopy(source, { rect, size, mimeType, quality = 1 }) {
+    const { image, release } = await render(source, (context) => {
+        if (rect) {
+            context.crop({ originX: rect.x, originY: rect.y, width: rect.w, height: rect.h });
+        }
+        shrink(context, rect ? { width: rect.w, height: rect.h } : source, size);
+    });
+    try {
+        const format = mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
+        return new File((await image.saveAsync({ format, compress: quality })).uri);
+    } finally {
+        release();
+    }
+}
+
+async function bytesOfCopy(source, options) {
+    const copy = await saveCopy(source, options);
+    try {
+        return await copy.bytes();
+    } finally {
+        copy.delete();
+    }
+}
+
+async function straighten(source, turn) {
+    return render(source, (context) => {
+        if (turn?.mirror) {
+            context.flip(FlipType.Horizontal);
+        }
+        if (turn?.degrees) {
+            context.rotate(turn.degrees);
+        }
+    });
+}
+
+// The manipulator decodes at full size: 800 MB for 200 MP. expo-image decodes at the size asked
+// for, but keeps a copy in its caches.
+async function straightenReduced(uri, turn, longestSide) {
+    let reduced;
+    try {
+        reduced = await Image.loadAsync({ uri }, { maxWidth: longestSide, maxHeight: longestSide });
+        return await straighten(reduced, turn);
+    } finally {
+        reduced?.release();
+        await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+    }
+}
+
+export default {
+    // A phone's CPU surface has no colour space: values pass through it, and need their profile.
+    convertsToSrgb: false,
+
+    // Decodes a file, upright, with the system's codecs. `turn` is applied on top of the file's own
+    // orientation. `reduceTo` is a longest side beyond which nothing will be asked of the picture.
+    async open(name, { turn, reduceTo }) {
+        const uri = files.uri(name);
+        const { image, release } = await (reduceTo
+            ? straightenReduced(uri, turn, reduceTo)
+            : straighten(uri, turn));
+        return {
+            width: image.width,
+            height: image.height,
+            hasTransparency: async (size) =>
+                skiaCodec.hasTransparency(
+                    await bytesOfCopy(image, { size, mimeType: 'image/png' }),
+                ),
+            save: async (copyName, options) =>
+                files.adopt(copyName, await saveCopy(image, options)),
+            close: async () => release(),
+        };
+    },
+
+    // A JPEG or PNG file as a raster, premultiplied Skia image.
+    async load(name) {
+        return skiaCodec.decode(await files.read(name));
+    },
+
+    async loadPart(name, rect, size, mimeType) {
+        const options = { rect, size, mimeType, quality: DETAIL_QUALITY };
+        return skiaCodec.decode(await bytesOfCopy(files.uri(name), options));
+    },
+
+    encode: skiaCodec.encode,
+};

@@ -1,0 +1,105 @@
+// Decodes, scales and encodes with the browser's codecs. Every canvas is sRGB.
+import { expose, transfer } from 'comlink';
+import { withContext } from './canvas';
+
+const opened = new Map();
+let lastKey = 0;
+
+// A canvas hands over straight alpha, and Skia works in premultiplied.
+function scaleColours(pixels, factorFor) {
+    const rounded = new Uint8ClampedArray(pixels.buffer);
+    for (let at = 0; at < rounded.length; at += 4) {
+        const alpha = rounded[at + 3];
+        if (alpha < 255) {
+            const factor = factorFor(alpha);
+            rounded[at] *= factor;
+            rounded[at + 1] *= factor;
+            rounded[at + 2] *= factor;
+        }
+    }
+    return rounded;
+}
+
+const premultiply = (pixels) => scaleColours(pixels, (alpha) => alpha / 255);
+const unpremultiply = (pixels) => scaleColours(pixels, (alpha) => alpha && 255 / alpha);
+
+function withDrawn(bitmap, rect, size, work) {
+    const { x, y, w, h } = rect ?? { x: 0, y: 0, w: bitmap.width, h: bitmap.height };
+    return withContext(size, (context) => {
+        context.drawImage(bitmap, x, y, w, h, 0, 0, size.width, size.height);
+        return work(context);
+    });
+}
+
+const pixelsOf = (context) =>
+    context.getImageData(0, 0, context.canvas.width, context.canvas.height).data;
+
+async function bytesOf(context, { mimeType, quality }) {
+    const blob = await context.canvas.convertToBlob({ type: mimeType, quality });
+    const bytes = new Uint8Array(await blob.arrayBuffer());
+    return transfer(bytes, [bytes.buffer]);
+}
+
+function turned(bitmap, { mirror, degrees }) {
+    const { width, height } = bitmap;
+    const size = degrees % 180 ? { width: height, height: width } : { width, height };
+    return withContext(size, (context) => {
+        context.translate(size.width / 2, size.height / 2);
+        context.rotate((degrees * Math.PI) / 180);
+        context.scale(mirror ? -1 : 1, 1);
+        context.imageSmoothingEnabled = false;
+        context.drawImage(bitmap, -width / 2, -height / 2);
+        bitmap.close();
+        return context.canvas.transferToImageBitmap();
+    });
+}
+
+function joinStrips({ strips, ...size }) {
+    return withContext(size, (context) => {
+        for (const { bitmap, y } of strips) {
+            context.drawImage(bitmap, 0, y);
+            bitmap.close();
+        }
+        return context.canvas.transferToImageBitmap();
+    });
+}
+
+expose({
+    // `source` is a file, or the strips of a decoded HEIC.
+    async open(source, turn) {
+        const decoded = await (source.strips ? joinStrips(source) : createImageBitmap(source));
+        const bitmap = turn ? await turned(decoded, turn) : decoded;
+        opened.set(++lastKey, bitmap);
+        return { key: lastKey, width: bitmap.width, height: bitmap.height };
+    },
+
+    hasTransparency: (key, size) =>
+        withDrawn(opened.get(key), null, size, (context) =>
+            pixelsOf(context).some((value, at) => at % 4 === 3 && value < 255),
+        ),
+
+    encodeCopy: (key, options) =>
+        withDrawn(opened.get(key), null, options.size, (context) => bytesOf(context, options)),
+
+    close(key) {
+        opened.get(key)?.close();
+        opened.delete(key);
+    },
+
+    async decode(blob, rect, size) {
+        const bitmap = await createImageBitmap(blob);
+        const { width, height } = size ?? bitmap;
+        try {
+            const pixels = await withDrawn(bitmap, rect, { width, height }, pixelsOf);
+            return transfer({ pixels: premultiply(pixels), width, height }, [pixels.buffer]);
+        } finally {
+            bitmap.close();
+        }
+    },
+
+    encode: ({ pixels, width, height }, options) =>
+        withContext({ width, height }, (context) => {
+            context.putImageData(new ImageData(unpremultiply(pixels), width, height), 0, 0);
+            return bytesOf(context, options);
+        }),
+});

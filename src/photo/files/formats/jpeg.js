@@ -1,0 +1,72 @@
+import { bigEndian, bytesOfText, includesText, join, textAt } from './bytes';
+
+const JFIF = 0xe0;
+const EXIF = 0xe1;
+const PROFILE = 0xe2;
+const START_OF_SCAN = 0xda;
+const END_OF_IMAGE = 0xd9;
+
+// Application segments and comments: everything but the picture itself.
+const isAnnotation = ({ marker }) => marker >= JFIF;
+
+// The segments before the pixel data, and where that data starts (-1 if the file ends first).
+function readSegments(bytes) {
+    const segments = [];
+    let at = 2;
+    while (at + 4 <= bytes.length) {
+        const marker = bytes[at + 1];
+        // Decoders skip padding between segments.
+        if (bytes[at] !== 0xff || marker === 0xff || marker === 0) {
+            at += 1;
+        } else if (marker === START_OF_SCAN) {
+            return { segments, scanStart: at };
+        } else {
+            const end = at + 2 + ((bytes[at + 2] << 8) | bytes[at + 3]);
+            segments.push({ marker, whole: bytes.subarray(at, end) });
+            at = end;
+        }
+    }
+    return { segments, scanStart: -1 };
+}
+
+// The position after the picture's end marker, or -1. Pixel data never holds that marker.
+function endOfPicture(bytes, scanStart) {
+    let at = scanStart;
+    while (at >= 0 && bytes[at + 1] !== END_OF_IMAGE) {
+        at = bytes.indexOf(0xff, at + 1);
+    }
+    return at < 0 ? -1 : at + 2;
+}
+
+export default {
+    matches: (bytes) => textAt(bytes, 0, 3) === '\xff\xd8\xff',
+
+    isWhole: (bytes) => endOfPicture(bytes, readSegments(bytes).scanStart) > 0,
+
+    mayBeTransparent: () => false,
+
+    // The segments of an RGB profile. Skia converts grey, CMYK and table profiles as it decodes.
+    colourParts(bytes) {
+        const parts = readSegments(bytes)
+            .segments.filter(({ marker }) => marker === PROFILE)
+            .map(({ whole }) => whole)
+            .filter((whole) => textAt(whole, 4, 12) === 'ICC_PROFILE\0');
+        return parts.some((part) => includesText(part, 'rXYZ')) ? parts : [];
+    },
+
+    // The picture with the given colour parts and EXIF block, and nothing else that it carried.
+    rebuild(bytes, colourParts, exif) {
+        const { segments, scanStart } = readSegments(bytes);
+        const tags = exif && join([bytesOfText('Exif\0\0'), exif]);
+        const wholes = (keep) => segments.filter(keep).map(({ whole }) => whole);
+        return join([
+            bytes.subarray(0, 2),
+            ...(tags
+                ? [[0xff, EXIF], bigEndian(tags.length + 2, 2), tags]
+                : wholes(({ marker }) => marker === JFIF).slice(0, 1)),
+            ...colourParts,
+            ...wholes((segment) => !isAnnotation(segment)),
+            bytes.subarray(scanStart, endOfPicture(bytes, scanStart)),
+        ]);
+    },
+};
