@@ -52,15 +52,18 @@ export const withoutPhoto = (quota, photoId) => ({
     paidEdits: quota.paidEdits.filter((key) => !key.startsWith(`${photoId}:`)),
 });
 
-// How many of a batch's edits a free user can save, in order, before one is blocked.
-export function countThatFit(quota, edits) {
-    let remaining = quota;
-    for (const [index, edit] of edits.entries()) {
-        const verdict = verdictFor(remaining, edit, false);
+// How many of a batch's edits a free user can save, in order, before one is blocked,
+// and the free saves that would be left.
+export function forecast(quota, edits) {
+    let after = quota;
+    let fit = 0;
+    for (const edit of edits) {
+        const verdict = verdictFor(after, edit, false);
         if (verdict === 'blocked') {
-            return index;
+            break;
         }
-        remaining = pay(remaining, edit.editKey, verdict);
+        after = pay(after, edit.editKey, verdict);
+        fit += 1;
     }
-    return edits.length;
+    return { fit, left: savesLeft(after) };
 }

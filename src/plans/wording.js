@@ -1,6 +1,6 @@
 // What the app says about plans and free saves.
 import { DAY } from '../utilities/durations';
-import { countThatFit, savesLeft, verdictFor } from './quota';
+import { forecast, savesLeft, verdictFor } from './quota';
 
 export const NO_MONEY = "This version's store takes no money. Nothing is charged.";
 export const STORE_UNAVAILABLE = 'Store unavailable, try again';
@@ -27,7 +27,7 @@ export function describeSavesLeft(quota, { edit, edits } = {}) {
     const left = savesLeft(quota);
     const count = `${freeSaves(left)} left`;
     const verdict = edit && verdictFor(quota, edit, false);
-    const fit = edits && countThatFit(quota, edits);
+    const batch = edits && forecast(quota, edits);
 
     if (verdict === 'paid') {
         return { text: `${count}. Saving this edit again is free.`, urgent: false };
@@ -35,8 +35,12 @@ export function describeSavesLeft(quota, { edit, edits } = {}) {
     if (verdict === 'free') {
         return { text: `${count}. Nothing is hidden, so this one is free.`, urgent: false };
     }
-    if (fit > 0 && fit < edits.length) {
-        return { text: `${count}: enough for ${fit} of these ${edits.length}.`, urgent: true };
+    if (left > 0 && batch && batch.fit < edits.length) {
+        const text = `${count}: enough for ${batch.fit} of these ${edits.length}.`;
+        return { text, urgent: true };
+    }
+    if (left > 0 && batch?.left === 0) {
+        return { text: `${count}. This batch uses your last one.`, urgent: true };
     }
     if (left === 1) {
         const remark = edit ? 'This uses your last one.' : "It's your last one.";

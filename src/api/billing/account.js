@@ -1,10 +1,11 @@
 // The built-in store's record of its one customer, and the rules that a real store applies to it.
 // Pure: every function returns a new account.
-import { DAY, WEEK } from '../../utilities/durations';
+import { DAY, SECOND, WEEK } from '../../utilities/durations';
 
 export const CENTS = { weekly: 299, lifetime: 1999 };
 export const TRIAL_DAYS = 3;
 const GRACE = 3 * DAY;
+const CLOCK_JITTER = SECOND;
 
 export const NEW_ACCOUNT = {
     // The store's time when the account was last brought up to date.
@@ -35,12 +36,14 @@ const payForWeek = (account, start) => ({
 const accessEnd = ({ periodEnd, phase }) => periodEnd + (phase === 'grace' ? GRACE : 0);
 
 // Brings the account up to `now`: trials convert, weeks renew, and what is not paid for ends.
-export function settle(stored, now) {
+// `elapsed` is time known to have passed since the last settling, whatever the date says.
+export function settle(stored, now, elapsed = 0) {
     let account = { ...stored, asOf: now };
 
     // A date that was set back takes the period's end with it, so no time is gained.
-    if (now < stored.asOf && stored.weekly) {
-        account = changeWeekly(account, { periodEnd: stored.weekly.periodEnd + now - stored.asOf });
+    const setBack = Math.round(stored.asOf + elapsed - now);
+    if (setBack > CLOCK_JITTER && stored.weekly) {
+        account = changeWeekly(account, { periodEnd: stored.weekly.periodEnd - setBack });
     }
 
     while (account.weekly?.renews && account.weekly.periodEnd <= now && !account.cardDeclines) {

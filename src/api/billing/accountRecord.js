@@ -12,9 +12,19 @@ const unavailable = (cause) => {
     throw new BillingError('unavailable', { cause });
 };
 
+// The last account that this process wrote, and the uptime at which it was settled.
+let written = null;
+
 async function readSettled(whenDamaged) {
-    const stored = await storage.read(KEY).catch(whenDamaged);
-    return settle({ ...NEW_ACCOUNT, ...stored }, clock.storeNow());
+    const stored = { ...NEW_ACCOUNT, ...(await storage.read(KEY).catch(whenDamaged)) };
+    const uptime = clock.uptime();
+    const elapsed = written?.asOf === stored.asOf ? Math.max(0, uptime - written.uptime) : 0;
+    return { account: settle(stored, clock.storeNow(), elapsed), uptime };
+}
+
+async function write(account, uptime) {
+    await storage.write(KEY, account);
+    written = { asOf: account.asOf, uptime };
 }
 
 export default {
@@ -22,20 +32,20 @@ export default {
     // A full disk locks nobody out: the next reading works out the same renewals again.
     read: () =>
         inTurn(async () => {
-            const account = await readSettled(unavailable);
-            await storage.write(KEY, account).catch(() => {});
+            const { account, uptime } = await readSettled(unavailable);
+            await write(account, uptime).catch(() => {});
             return account;
         }),
 
     // The account that a sale would start from. A damaged record does not close the shop for good.
-    readForSale: () => inTurn(() => readSettled(() => null)),
+    readForSale: () => inTurn(async () => (await readSettled(() => null)).account),
 
     // Applies a change, which counts only once it has been written.
     update: (change) =>
         inTurn(async () => {
-            const before = await readSettled(() => null);
-            const account = settle(change(before), before.asOf);
-            await storage.write(KEY, account).catch(unavailable);
-            return account;
+            const { account, uptime } = await readSettled(() => null);
+            const changed = settle(change(account), account.asOf);
+            await write(changed, uptime).catch(unavailable);
+            return changed;
         }),
 };

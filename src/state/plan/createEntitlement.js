@@ -16,6 +16,8 @@ import createSteadyClock from './createSteadyClock';
 const KEY = 'entitlement';
 export const STORE_TIMEOUT = 15 * SECOND;
 
+const worthKeeping = ({ plan, pendingPlan }) => plan !== 'none' || Boolean(pendingPlan);
+
 // Keeps the store's last answer, and `status` and `unlocked` true to it as time passes.
 export default function createEntitlement(plan, notices) {
     plan.set({ entitlement: NO_ENTITLEMENT, status: 'free', unlocked: false, checking: false });
@@ -44,7 +46,7 @@ export default function createEntitlement(plan, notices) {
     // The same, and notes the time for the next launch. Failing to is no news to the user.
     function review() {
         const record = judge();
-        if (record.entitlement.plan !== 'none') {
+        if (worthKeeping(record.entitlement)) {
             storage.write(KEY, record).catch(() => {});
         }
     }
@@ -53,11 +55,11 @@ export default function createEntitlement(plan, notices) {
         if (!isEntitlement(answer)) {
             throw new Error('The store sent something other than an entitlement');
         }
-        const hadPlan = plan.get().entitlement.plan !== 'none';
+        const before = plan.get().entitlement;
         answersTaken += 1;
         steady.setTo(answer.lastCheckedAt);
         const record = judge(answer);
-        if (!stopped && (hadPlan || answer.plan !== 'none')) {
+        if (!stopped && [before, answer].some(worthKeeping)) {
             await notices.persist(KEY, record);
         }
     }
