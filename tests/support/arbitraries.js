@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { regionCover } from '../../src/editing/covers';
 import { strokeAlong } from '../../src/editing/strokes';
 

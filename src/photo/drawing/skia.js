@@ -5,6 +5,9 @@ import { rectOf } from '../../editing/geometry';
 
 // Small helpers over Skia, whose objects all have to be disposed by hand.
 
+// What the transparent parts of a photo stand on, on screen.
+export const BACKDROP = '#DDDDDD';
+
 // Runs `work(own)`, then disposes whatever it passed through `own`.
 export function scoped(work) {
     const owned = [];

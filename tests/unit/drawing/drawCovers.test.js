@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { mean, range } from 'lodash';
 import graphics from '../../../src/api/graphics';
 import { cellSize, distanceToCover } from '../../../src/editing/covers';

@@ -1,0 +1,88 @@
+import { pickBy } from 'lodash';
+import { intersect, inflate, rectOf, roundOut } from '../../editing/geometry';
+import { visibleRect } from '../../editing/viewport';
+import { loadDetail } from '../files/loadImage';
+import createLayer from './createLayer';
+import { copyFor } from './loadSource';
+
+// A layer is sharp enough until the screen wants this much more from it.
+const SHARPNESS_SLACK = 1.15;
+
+// The detail reaches this share beyond the screen, so that a small pan needs no new one.
+const DETAIL_MARGIN = 0.15;
+
+// The Editor's picture: a screen-sized layer of the whole photo and, when zoomed in, a sharp layer of
+// the part in view. `show` is given what changed of { source, covers, whole, detail }, and owns the pictures.
+export default function createScene(photo, source, fitScale, show) {
+    const base = copyFor(source, fitScale);
+    const whole = createLayer(source, base, rectOf(source));
+    let detail = null;
+    let covers = [];
+    let wanted = null;
+    let isLoading = false;
+    let isClosed = false;
+
+    const redraw = () =>
+        pickBy({ whole: whole.update(covers), detail: detail?.layer.update(covers) });
+
+    function dropDetail() {
+        detail?.layer.dispose();
+        detail?.image.dispose();
+        detail = null;
+    }
+
+    const suffices = (scale, need) => scale * SHARPNESS_SLACK >= need.scale;
+
+    function detailSuffices(need) {
+        const shared = detail && intersect(detail.rect, need.rect);
+        return (
+            shared?.w === need.rect.w && shared.h === need.rect.h && suffices(detail.scale, need)
+        );
+    }
+
+    // One load at a time, since each decodes the whole photo. The newest wish wins.
+    async function fetchDetail() {
+        while (wanted && !isClosed && !detailSuffices(wanted)) {
+            const { rect: seen, scale } = wanted;
+            const margin = DETAIL_MARGIN * Math.min(seen.w, seen.h);
+            const rect = intersect(roundOut(inflate(seen, margin)), rectOf(source));
+            const size = { width: Math.ceil(rect.w * scale), height: Math.ceil(rect.h * scale) };
+            const image = await loadDetail(photo, rect, size);
+            if (isClosed || !wanted) {
+                image.dispose();
+                return;
+            }
+            dropDetail();
+            detail = { image, rect, scale, layer: createLayer(source, image, rect) };
+            show(redraw());
+        }
+    }
+
+    return {
+        setCovers(next) {
+            covers = next;
+            show({ source, covers, ...redraw() });
+        },
+
+        // Makes what this view shows sharp. `density` is screen pixels a point.
+        async lookAt(view, stage, density) {
+            const rect = intersect(roundOut(visibleRect(view, stage)), rectOf(source));
+            const need = { rect, scale: Math.min(1, view.scale * density) };
+            wanted = rect && !suffices(base.width() / source.width, need) ? need : null;
+            if (!wanted && detail) {
+                dropDetail();
+                show({ detail: null });
+            }
+            if (!isLoading) {
+                isLoading = true;
+                await fetchDetail().finally(() => (isLoading = false));
+            }
+        },
+
+        dispose() {
+            isClosed = true;
+            whole.dispose();
+            dropDetail();
+        },
+    };
+}
