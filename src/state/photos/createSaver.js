@@ -1,0 +1,50 @@
+import library from '../../api/library';
+import { coversOf } from '../../editing/covers';
+import editKey from '../../editing/editKey';
+import { savePhoto, sharePhoto } from '../../photo/files/deliverPhoto';
+
+class AccessDenied extends Error {}
+
+// What the quota needs to know of an edit.
+export function costOf(edit) {
+    return { editKey: editKey(edit), hidesSomething: coversOf(edit).length > 0 };
+}
+
+// The way out of the app for every photo. Both methods resolve with 'done', 'blocked' (the free saves
+// are used up) or 'denied' (no access to Photos), and reject when the export fails.
+export default function createSaver(queue, plan) {
+    async function deliver(id, send) {
+        const photo = queue.find(id);
+        const cost = costOf(photo.edit);
+        try {
+            const isAllowed = await plan.spend(cost, async (charge) => {
+                await send(photo, coversOf(photo.edit), charge);
+                await queue.update(id, { savedKey: cost.editKey, errorMessage: null });
+            });
+            return isAllowed ? 'done' : 'blocked';
+        } catch (error) {
+            if (error instanceof AccessDenied) {
+                return 'denied';
+            }
+            throw error;
+        }
+    }
+
+    return {
+        // `onStart` is awaited after any permission prompt, which a spinner must not stand in front of.
+        save: (id, { stripMetadata, onStart }) =>
+            deliver(id, async (photo, covers) => {
+                if (!(await library.requestAccess())) {
+                    throw new AccessDenied();
+                }
+                await onStart?.();
+                await savePhoto(photo, covers, { stripMetadata });
+            }),
+
+        share: (id, { stripMetadata, onStart }) =>
+            deliver(id, async (photo, covers, charge) => {
+                await onStart();
+                await sharePhoto(photo, covers, { stripMetadata, onOpen: charge });
+            }),
+    };
+}

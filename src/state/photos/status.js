@@ -1,0 +1,29 @@
+import editKey from '../../editing/editKey';
+
+// A photo's `step` says how far it has been prepared:
+// picked → importing → imported → detecting → detected, or it ends as unreadable or undetected.
+
+export const UNREADABLE = "Couldn't read this photo";
+
+export const SEARCH_FAILED = `${UNREADABLE}. The search for faces failed.`;
+
+export const isWaiting = ({ step }) => step === 'picked' || step === 'imported';
+
+export const isPrepared = ({ step }) => ['detected', 'undetected', 'unreadable'].includes(step);
+
+export const isSaved = ({ edit, savedKey }) => Boolean(savedKey) && savedKey === editKey(edit);
+
+export const hasUnsavedEdits = (photo) => photo.edit.undoStack.length > 0 && !isSaved(photo);
+
+export function statusOf(photo) {
+    if (!isPrepared(photo)) {
+        return isWaiting(photo) ? 'pending' : 'detecting';
+    }
+    if (photo.errorMessage) {
+        return 'failed';
+    }
+    if (isSaved(photo)) {
+        return 'saved';
+    }
+    return hasUnsavedEdits(photo) ? 'edited' : 'ready';
+}
