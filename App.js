@@ -9,12 +9,22 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import Toast from './src/components/Toast';
+import BatchQueue from './src/screens/BatchQueue';
+import Editor from './src/screens/Editor';
+import Export from './src/screens/Export';
 import Home from './src/screens/Home';
+import Legal from './src/screens/Legal';
+import Paywall from './src/screens/Paywall';
+import Settings from './src/screens/Settings';
 import { AppProvider } from './src/state/AppContext';
 
 SplashScreen.preventAutoHideAsync();
 
 const Stack = createNativeStackNavigator();
+
+// Swipe-back covers the whole screen on iOS, and would take drags that are meant for the photo.
+const NO_SWIPE_BACK = { gestureEnabled: false, headerBackButtonMenuEnabled: false };
 
 export default function App() {
     const [fontsReady, fontError] = useFonts({
@@ -31,12 +41,34 @@ export default function App() {
             <SafeAreaProvider>
                 <ActionSheetProvider>
                     <AppProvider>
-                        <NavigationContainer onReady={SplashScreen.hide}>
+                        <NavigationContainer
+                            onReady={SplashScreen.hide}
+                            documentTitle={{ enabled: false }}
+                        >
                             <StatusBar style="light" />
                             <Stack.Navigator screenOptions={{ headerShown: false }}>
                                 <Stack.Screen name="Home" component={Home} />
+                                <Stack.Screen name="BatchQueue" component={BatchQueue} />
+                                <Stack.Screen
+                                    name="Editor"
+                                    component={Editor}
+                                    options={NO_SWIPE_BACK}
+                                />
+                                <Stack.Screen
+                                    name="Export"
+                                    component={Export}
+                                    options={NO_SWIPE_BACK}
+                                />
+                                <Stack.Screen
+                                    name="Paywall"
+                                    component={Paywall}
+                                    options={{ animation: 'slide_from_bottom' }}
+                                />
+                                <Stack.Screen name="Legal" component={Legal} />
+                                <Stack.Screen name="Settings" component={Settings} />
                             </Stack.Navigator>
                         </NavigationContainer>
+                        <Toast />
                     </AppProvider>
                 </ActionSheetProvider>
             </SafeAreaProvider>

@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import feedback from '../api/feedback';
 import { palette, shared } from '../styles/theme';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -6,6 +8,10 @@ import PillButton from './PillButton';
 
 // A lasting message, with an optional button. `tone` is problem or info.
 export default function Banner({ message, tone = 'problem', actionLabel, onAction }) {
+    useEffect(() => {
+        feedback.announceAlert(message);
+    }, [message]);
+
     return (
         <View style={[styles.banner, styles[tone]]}>
             <View style={[shared.row, styles.message]}>

@@ -5,7 +5,14 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 // `kind` is main, outline or plain.
-export default function PillButton({ label, icon, kind = 'main', style, ...props }) {
+export default function PillButton({
+    label,
+    icon,
+    kind = 'main',
+    maxScale = 1.6,
+    style,
+    ...props
+}) {
     const color = kind === 'main' ? palette.white : palette.deepRaspberry;
     return (
         <Touchable
@@ -14,7 +21,11 @@ export default function PillButton({ label, icon, kind = 'main', style, ...props
             {...props}
         >
             {icon && <Icon name={icon} color={color} />}
-            <AppText variant="bold" maxFontSizeMultiplier={1.6} style={[styles.label, { color }]}>
+            <AppText
+                variant="bold"
+                maxFontSizeMultiplier={maxScale}
+                style={[styles.label, { color }]}
+            >
                 {label}
             </AppText>
         </Touchable>

@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
+import input from '../api/input';
 import { shared, TOUCH_TARGET } from '../styles/theme';
 
 // Anything that can be tapped: thumb-sized, and dimmed while pressed or disabled.
@@ -13,6 +14,8 @@ export default function Touchable({ role = 'button', disabled, style, ...props }
                 pressed && shared.pressed,
                 disabled && shared.disabled,
             ]}
+            // A browser presses only buttons with the space bar.
+            {...(role !== 'button' && !disabled && input.keys({ ' ': props.onPress }))}
             {...props}
         />
     );

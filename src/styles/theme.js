@@ -34,6 +34,13 @@ export const shared = StyleSheet.create({
         padding: 14,
         gap: 10,
     },
+    sheet: {
+        borderColor: palette.raspberry,
+        borderWidth: 3,
+        borderBottomWidth: 0,
+        borderTopLeftRadius: 32,
+        borderTopRightRadius: 32,
+    },
     pressed: { opacity: 0.65 },
     disabled: { opacity: 0.4 },
 });

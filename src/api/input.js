@@ -1,0 +1,23 @@
+// Input other than touch. On a phone that is the screen reader; a browser adds keys and the wheel.
+export default {
+    // Props that let a view be operated without touching it. `actions` is { label: handler }.
+    operable(onActivate, actions = {}) {
+        const labelled = Object.keys(actions).map((label) => ({ name: label, label }));
+        return {
+            accessible: true,
+            accessibilityActions: [{ name: 'activate' }, ...labelled],
+            onAccessibilityAction: ({ nativeEvent }) =>
+                (actions[nativeEvent.actionName] ?? onActivate)(),
+        };
+    },
+
+    // Props that make a control answer keys, given as { key: handler }.
+    keys: () => ({}),
+
+    // Cuts off what overflows a view, for good.
+    clipped: { overflow: 'hidden' },
+
+    // Both return a function that stops listening.
+    onKey: () => () => {},
+    onWheel: () => () => {},
+};

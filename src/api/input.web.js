@@ -1,0 +1,56 @@
+// A wheel's step in lines or pages counts as this many pixels.
+const LINE_HEIGHT = 16;
+
+// Names a key press, such as 'Delete', 'Shift+ArrowLeft' or 'Command+z'. Control counts as Command.
+function nameOf({ key, ctrlKey, metaKey, shiftKey }) {
+    const isLetter = /^[a-z]$/i.test(key);
+    const shift = shiftKey && (isLetter || key.length > 1) ? 'Shift+' : '';
+    return `${ctrlKey || metaKey ? 'Command+' : ''}${shift}${isLetter ? key.toLowerCase() : key}`;
+}
+
+function answer(event, handlers) {
+    const handler = handlers[nameOf(event)];
+    if (handler && !event.defaultPrevented) {
+        event.preventDefault();
+        handler();
+    }
+}
+
+function listen(target, type, listener) {
+    target.addEventListener(type, listener, { passive: false });
+    return () => target.removeEventListener(type, listener);
+}
+
+const keys = (handlers) => ({ tabIndex: 0, onKeyDown: (event) => answer(event, handlers) });
+
+export default {
+    // A browser has no list of custom actions: the keys that `onKey` hears stand in for them.
+    operable: (onActivate) => ({
+        ...keys({ ' ': onActivate, Enter: onActivate }),
+        // A screen reader's click comes with no pointer. A real one is the gesture's to handle.
+        onClick: (event) => event.detail === 0 && onActivate(),
+    }),
+
+    keys,
+
+    // A view whose overflow is only hidden still scrolls when something in it takes the focus.
+    clipped: { overflow: 'clip' },
+
+    onKey: (getHandlers) => listen(window, 'keydown', (event) => answer(event, getHandlers())),
+
+    // Calls back with the pointer's place in the view, and a zoom factor or a distance to pan.
+    onWheel: (view, listener) =>
+        listen(view, 'wheel', (event) => {
+            event.preventDefault();
+            const { left, top } = view.getBoundingClientRect();
+            const unit = event.deltaMode ? LINE_HEIGHT : 1;
+            const [dx, dy] = [event.deltaX * unit, event.deltaY * unit];
+            const at = { x: event.clientX - left, y: event.clientY - top };
+            if (event.shiftKey || Math.abs(dx) > Math.abs(dy)) {
+                listener({ at, factor: 1, dx: -dx, dy: -dy });
+            } else {
+                // A trackpad's pinch arrives as small steps with Control held.
+                listener({ at, factor: Math.exp(-dy / (event.ctrlKey ? 100 : 400)), dx: 0, dy: 0 });
+            }
+        }),
+};

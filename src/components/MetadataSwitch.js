@@ -1,0 +1,39 @@
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
+import { palette, shared, TOUCH_TARGET } from '../styles/theme';
+import AppText from './AppText';
+
+const LABEL = 'Remove location & metadata';
+
+export default function MetadataSwitch({ value, onChange }) {
+    return (
+        <View style={shared.row}>
+            <Pressable
+                accessible={false}
+                tabIndex={-1}
+                style={styles.words}
+                onPress={() => onChange(!value)}
+            >
+                <AppText variant="bold">{LABEL}</AppText>
+                <AppText variant="small">
+                    {value
+                        ? 'No place, date or camera is saved'
+                        : 'Place, date and camera are kept'}
+                </AppText>
+            </Pressable>
+            <Switch
+                aria-label={LABEL}
+                value={value}
+                onValueChange={onChange}
+                trackColor={{ false: palette.slate, true: palette.raspberry }}
+                thumbColor={palette.white}
+                activeThumbColor={palette.white}
+                style={styles.switch}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    words: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+    switch: { height: 28 },
+});

@@ -1,0 +1,100 @@
+import { Picker } from '@react-native-picker/picker';
+import { StyleSheet, View } from 'react-native';
+import EMOJI from '../../assets/emoji/emoji.json';
+import { hasIntensity, isWeak, STYLE_NAMES } from '../editing/styles';
+import { fonts, palette, shared, TOUCH_TARGET } from '../styles/theme';
+import AppText from './AppText';
+import Choice from './Choice';
+import StepSlider from './StepSlider';
+
+const ICONS = { blur: 'droplet', pixelate: 'grid', bar: 'minus-square', emoji: 'smile' };
+
+// The four styles and what each can be tuned by. `onPreview` follows the slider while it is dragged.
+export default function StylePicker({ style, onPreview, onChange }) {
+    return (
+        <View>
+            <View role="radiogroup" aria-label="Kind of cover" style={styles.kinds}>
+                {Object.entries(STYLE_NAMES).map(([type, name]) => (
+                    <Choice
+                        key={type}
+                        label={name}
+                        icon={ICONS[type]}
+                        isChosen={type === style.type}
+                        onPress={() => onChange({ ...style, type })}
+                    />
+                ))}
+            </View>
+            <View style={styles.tuning}>
+                {hasIntensity(style) && (
+                    <View style={shared.row}>
+                        <AppText
+                            variant="bold"
+                            maxFontSizeMultiplier={1.4}
+                            style={styles.intensity}
+                        >
+                            Intensity {style.intensity}
+                        </AppText>
+                        <StepSlider
+                            label="Intensity"
+                            value={style.intensity}
+                            min={1}
+                            max={10}
+                            onSlide={(intensity) => onPreview({ ...style, intensity })}
+                            onChange={(intensity) => onChange({ ...style, intensity })}
+                        />
+                    </View>
+                )}
+                {isWeak(style) && (
+                    <AppText
+                        role="alert"
+                        variant="bold"
+                        maxFontSizeMultiplier={1.4}
+                        style={styles.warning}
+                    >
+                        Below 5, the subject may stay recognisable
+                    </AppText>
+                )}
+                {style.type === 'bar' && (
+                    <AppText variant="small" style={styles.note}>
+                        Solid black. Nothing shows through.
+                    </AppText>
+                )}
+                {style.type === 'emoji' && (
+                    <Picker
+                        accessibilityLabel="Emoji"
+                        selectedValue={style.emoji}
+                        // Android's dialog can hand back null.
+                        onValueChange={(emoji) => emoji && onChange({ ...style, emoji })}
+                        style={styles.picker}
+                        itemStyle={styles.wheel}
+                    >
+                        {Object.entries(EMOJI).map(([emoji, { name }]) => (
+                            <Picker.Item key={emoji} value={emoji} label={`${emoji}  ${name}`} />
+                        ))}
+                    </Picker>
+                )}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    kinds: { flexDirection: 'row', gap: 6 },
+    // Tall enough for any of its contents, so that the photo above never jumps.
+    tuning: { minHeight: 66 },
+    intensity: { minWidth: 96 },
+    warning: { color: palette.deepRaspberry, fontSize: 13, textAlign: 'center' },
+    note: { marginTop: 14, textAlign: 'center' },
+    picker: {
+        minHeight: TOUCH_TARGET,
+        marginTop: 8,
+        paddingHorizontal: 10,
+        borderWidth: 0,
+        borderRadius: 10,
+        backgroundColor: palette.offWhite,
+        color: palette.charcoal,
+        fontFamily: fonts.regular,
+        fontSize: 16,
+    },
+    wheel: { height: 96, color: palette.charcoal, fontSize: 18 },
+});

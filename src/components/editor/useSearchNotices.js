@@ -1,0 +1,24 @@
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
+import feedback from '../../api/feedback';
+import { useApp } from '../../state/AppContext';
+import plural from '../../utilities/plural';
+
+// Tells the result of the search for faces, when it ends or when the Editor opens after it.
+export default function useSearchNotices({ step, edit }) {
+    const { notices } = useApp().actions;
+
+    const tell = useLatestCallback(() => {
+        if (edit.faces.length) {
+            feedback.announce(`${plural(edit.faces.length, 'face')} found`);
+        } else if (step === 'undetected' || !edit.regions.length) {
+            notices.toast('No faces found — use Brush');
+        }
+    });
+
+    useEffect(() => {
+        if (step === 'detected' || step === 'undetected') {
+            tell();
+        }
+    }, [step, tell]);
+}
