@@ -2,11 +2,10 @@
 import { DAY } from '../utilities/durations';
 import { forecast, savesLeft, verdictFor } from './quota';
 
-export const NO_MONEY = "This version's store takes no money. Nothing is charged.";
+export const NO_MONEY = "This version's store takes no money.";
 export const STORE_UNAVAILABLE = 'Store unavailable, try again';
 export const NOTHING_TO_RESTORE = 'No purchases to restore';
-export const AWAITING_APPROVAL =
-    "Your purchase is waiting for approval. It unlocks as soon as it's approved.";
+export const AWAITING_APPROVAL = 'Waiting for approval. Your plan starts once it is given.';
 export const CANCEL_WEEKLY =
     'Your Weekly plan still renews. Cancel it in Manage, so that you do not pay for both.';
 
@@ -71,19 +70,19 @@ export function describeStatus({ status, entitlement, quota }) {
 }
 
 // Why the Paywall is showing.
-export function describeNeed({ unlocked, quota }) {
-    if (unlocked) {
+export function describeNeed(quota, isSubscriber) {
+    if (isSubscriber) {
         return 'Pay once, and never renew again.';
     }
     return savesLeft(quota) === 0
-        ? `You've used your ${freeSaves(quota.freeSaveLimit)}. Your edits are kept.`
+        ? 'Free saves used up. Your edits are kept.'
         : `You have ${freeSaves(savesLeft(quota))} left.`;
 }
 
 // What buying one of getPlans()'s plans at `now` commits to.
 export function describeTerms({ price, period, trialDays }, now) {
     if (!period) {
-        return `One payment of ${price} today. Nothing renews.`;
+        return `${price} today, once. Nothing renews.`;
     }
     const start = trialDays
         ? `Free for ${trialDays} days, then ${price} on ${formatDate(now + trialDays * DAY)}.`

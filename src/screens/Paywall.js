@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../components/AppText';
+import Banner from '../components/Banner';
 import IconButton from '../components/IconButton';
 import Page from '../components/Page';
 import PillButton from '../components/PillButton';
@@ -10,9 +11,9 @@ import CheckoutBar from '../components/plan/CheckoutBar';
 import PaywallPitch from '../components/plan/PaywallPitch';
 import PlanChoice from '../components/plan/PlanChoice';
 import useCheckout from '../components/plan/useCheckout';
-import Waiting from '../components/plan/Waiting';
+import Progress from '../components/Progress';
 import { paysForBoth } from '../plans/entitlement';
-import { describeNeed, NO_MONEY } from '../plans/wording';
+import { describeNeed, describeUnconfirmed, NO_MONEY } from '../plans/wording';
 import { useApp } from '../state/AppContext';
 import { palette, shared } from '../styles/theme';
 
@@ -25,9 +26,7 @@ export default function Paywall({ navigation }) {
     const focused = useIsFocused();
     const largeText = useWindowDimensions().fontScale >= LARGE_TEXT;
 
-    const { heldPlan } = checkout;
-    const [heldOnArrival] = useState(heldPlan);
-    const gained = heldPlan === 'lifetime' || (heldPlan !== null && heldPlan !== heldOnArrival);
+    const { heldPlan, gained } = checkout;
     const mustCancel = gained && paysForBoth(plan.entitlement);
 
     // Does nothing once the Paywall is on its way out, so a double tap closes one screen.
@@ -60,11 +59,19 @@ export default function Paywall({ navigation }) {
             {mustCancel ? (
                 <CancelWeeklyNotice onManage={actions.plan.manage} onContinue={close} />
             ) : (
-                <ScrollView contentContainerStyle={styles.scroll}>
+                <ScrollView>
+                    <PaywallPitch need={describeNeed(plan.quota, Boolean(heldPlan))} />
                     <View style={[shared.column, styles.offer]}>
-                        <PaywallPitch need={describeNeed(plan)} />
+                        {plan.status === 'unconfirmed' && (
+                            <Banner
+                                tone="info"
+                                message={`${describeUnconfirmed(plan.entitlement)} If you still have it, there is no need to buy it again.`}
+                            />
+                        )}
                         {checkout.loading && (
-                            <Waiting label="Loading plans…" style={styles.loading} />
+                            <View style={[shared.centred, styles.loading]}>
+                                <Progress label="Loading plans…" />
+                            </View>
                         )}
                         {checkout.plans && (
                             <PlanChoice
@@ -93,8 +100,7 @@ export default function Paywall({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-    scroll: { flexGrow: 1, justifyContent: 'center' },
-    offer: { paddingTop: 10, paddingBottom: 0 },
+    offer: { paddingTop: 12, paddingBottom: 0 },
     loading: { minHeight: 142, borderRadius: 10, backgroundColor: palette.offWhite },
     note: { textAlign: 'center' },
     links: { flexWrap: 'wrap', justifyContent: 'center' },

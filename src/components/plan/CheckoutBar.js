@@ -10,7 +10,7 @@ import { palette, shared } from '../../styles/theme';
 import AppText from '../AppText';
 import Banner from '../Banner';
 import PillButton from '../PillButton';
-import Waiting from './Waiting';
+import Progress from '../Progress';
 
 const NEWS = {
     cancelled: 'Purchase cancelled. You were not charged.',
@@ -40,23 +40,25 @@ export default function CheckoutBar({ checkout }) {
                 </AppText>
             )}
             <View>
-                <PillButton
-                    label="Continue"
-                    disabled={busy || !chosen || onOrder}
-                    style={styles.continue}
-                    onPress={checkout.buy}
-                />
+                <View>
+                    <PillButton
+                        label="Continue"
+                        disabled={busy || !chosen || onOrder}
+                        style={styles.continue}
+                        onPress={checkout.buy}
+                    />
+                    {busy && (
+                        <View style={[StyleSheet.absoluteFill, shared.centred, styles.waiting]}>
+                            <Progress label="Waiting for the store…" />
+                        </View>
+                    )}
+                </View>
                 <PillButton
                     kind="plain"
                     label="Restore purchases"
                     disabled={busy || loading}
                     onPress={checkout.restore}
                 />
-                {busy && (
-                    <View style={[StyleSheet.absoluteFill, shared.centred]}>
-                        <Waiting label="Waiting for the store…" style={styles.waiting} />
-                    </View>
-                )}
             </View>
         </View>
     );
@@ -66,5 +68,5 @@ const styles = StyleSheet.create({
     bar: { gap: 8, paddingTop: 10, paddingBottom: 2, backgroundColor: palette.mint },
     terms: { textAlign: 'center', color: palette.charcoal },
     continue: { minHeight: 50 },
-    waiting: { paddingHorizontal: 20, borderRadius: 26, backgroundColor: palette.white },
+    waiting: { borderRadius: 26, backgroundColor: palette.white },
 });

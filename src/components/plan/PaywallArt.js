@@ -13,8 +13,8 @@ const PRINTS = [
 ];
 
 const fanned = (place) => [
-    { translateX: place * 58 },
-    { translateY: place * place * 5 - 4 },
+    { translateX: place * 52 },
+    { translateY: place * place * 5 },
     { rotate: `${place * 9}deg` },
     { scale: 1 - Math.abs(place) * 0.12 },
 ];
@@ -23,6 +23,7 @@ const fanned = (place) => [
 export default function PaywallArt() {
     return (
         <View aria-hidden style={[shared.centred, styles.stage]}>
+            <View style={styles.block} />
             {PRINTS.map(({ place, color }) => (
                 <View
                     key={place}
@@ -36,7 +37,16 @@ export default function PaywallArt() {
 }
 
 const styles = StyleSheet.create({
-    stage: { height: 136 },
+    stage: { height: 176, overflow: 'hidden' },
+    block: {
+        position: 'absolute',
+        left: -40,
+        right: -40,
+        top: -120,
+        height: 236,
+        backgroundColor: palette.mint,
+        transform: [{ rotate: '-7deg' }],
+    },
     print: {
         position: 'absolute',
         width: 100,
@@ -45,6 +55,7 @@ const styles = StyleSheet.create({
         borderWidth: 4,
         borderColor: palette.white,
         overflow: 'hidden',
+        boxShadow: '0 3px 8px rgba(52, 46, 55, 0.3)',
     },
-    portrait: { position: 'absolute', left: -52, top: -26, width: 196, height: 196 },
+    portrait: { position: 'absolute', left: -36, top: -20, width: 164, height: 164 },
 });

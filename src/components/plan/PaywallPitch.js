@@ -6,19 +6,20 @@ import PaywallArt from './PaywallArt';
 
 const BENEFITS = ['Unlimited saves and shares', 'Whole batches saved in one go'];
 
-// Below this height the picture and the headline would push the prices out of sight.
-const ROOMY = 760;
+// On screens shorter than these, the picture and the headline would push the prices out of sight.
+const ROOM_FOR_ART = 760;
+const ROOM_FOR_HEADLINE = 630;
 
 // What a plan gives, and why it is being offered.
 export default function PaywallPitch({ need }) {
-    const roomy = useWindowDimensions().height >= ROOMY;
+    const { height } = useWindowDimensions();
     return (
-        <View style={[styles.pitch, roomy && styles.roomy]}>
-            {roomy && <PaywallArt />}
-            <View style={styles.words}>
-                {roomy && (
+        <View>
+            {height >= ROOM_FOR_ART && <PaywallArt />}
+            <View style={[styles.words, styles.opening]}>
+                {height >= ROOM_FOR_HEADLINE && (
                     <AppText role="heading" variant="title" style={styles.centred}>
-                        Every photo, covered
+                        No more counting saves
                     </AppText>
                 )}
                 <AppText variant="small" style={styles.centred}>
@@ -38,9 +39,8 @@ export default function PaywallPitch({ need }) {
 }
 
 const styles = StyleSheet.create({
-    pitch: { gap: 8 },
-    roomy: { gap: 12 },
-    words: { alignSelf: 'center', maxWidth: '100%', gap: 4 },
+    words: { alignSelf: 'center', maxWidth: '100%', paddingHorizontal: 16, gap: 4 },
+    opening: { paddingVertical: 10 },
     centred: { textAlign: 'center' },
     benefit: { flexShrink: 1 },
 });

@@ -14,10 +14,10 @@ import { palette, shared } from '../../styles/theme';
 import AppText from '../AppText';
 import Banner from '../Banner';
 import PillButton from '../PillButton';
+import Progress from '../Progress';
 import { TestStorePanel } from './testStore/panel';
 import Unconfirmed from './Unconfirmed';
 import usePaywall from './usePaywall';
-import Waiting from './Waiting';
 
 // The subscription card in Settings.
 export default function PlanSection() {
@@ -58,9 +58,15 @@ export default function PlanSection() {
             {restored === 'nothing' && !plan.unlocked && (
                 <Banner tone="info" message={NOTHING_TO_RESTORE} />
             )}
-            {busy && <Waiting label="Waiting for the store…" />}
+            {busy && <Progress label="Waiting for the store…" />}
 
-            {entitlement.plan !== 'lifetime' && <PillButton label="Upgrade" onPress={upgrade} />}
+            {entitlement.plan !== 'lifetime' && (
+                <PillButton
+                    kind={status === 'free' ? 'main' : 'outline'}
+                    label="Upgrade"
+                    onPress={upgrade}
+                />
+            )}
             <View style={styles.buttons}>
                 <PillButton
                     kind="outline"
@@ -77,7 +83,7 @@ export default function PlanSection() {
                 />
             </View>
             <AppText variant="small">
-                {NO_MONEY} The page that Manage opens does not list its plans.
+                {NO_MONEY} Its plans are not listed on the page that Manage opens.
             </AppText>
             {TestStorePanel && <TestStorePanel />}
         </View>

@@ -1,7 +1,7 @@
 import { describeUnconfirmed, STORE_UNAVAILABLE } from '../../plans/wording';
 import { useApp } from '../../state/AppContext';
 import Banner from '../Banner';
-import Waiting from './Waiting';
+import Progress from '../Progress';
 
 // Says that the plan could not be confirmed, and offers to ask the store again.
 export default function Unconfirmed() {
@@ -10,7 +10,7 @@ export default function Unconfirmed() {
         return null;
     }
     if (plan.checking) {
-        return <Waiting label="Checking your plan…" />;
+        return <Progress label="Checking your plan…" />;
     }
 
     const retry = async () => {

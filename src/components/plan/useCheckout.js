@@ -9,7 +9,12 @@ export default function useCheckout() {
     const { plan, actions } = useApp();
     const { getPlans, refresh, purchase, restore } = actions.plan;
     const { pendingPlan } = plan.entitlement;
-    const heldPlan = plan.unlocked ? plan.entitlement.plan : null;
+    const planInForce = plan.unlocked ? plan.entitlement.plan : null;
+
+    // A plan that arrives during the visit ends it, and does not redraw the offer on the way out.
+    const [planOnArrival] = useState(planInForce);
+    const heldPlan = planInForce && planOnArrival;
+    const gained = planInForce === 'lifetime' || (plan.unlocked && planInForce !== planOnArrival);
 
     const [plans, setPlans] = useState(null);
     const [chosenId, setChosenId] = useState(pendingPlan);
@@ -48,13 +53,14 @@ export default function useCheckout() {
     }
 
     // A purchase that was pending and no longer is, without the plan arriving, was turned down.
-    const outcome = last?.outcome === 'pending' && !pendingPlan ? 'declined' : last?.outcome;
+    const declined = last?.outcome === 'pending' && !pendingPlan && !gained;
 
     return {
         plans,
         heldPlan,
         chosen,
-        outcome,
+        gained,
+        outcome: declined ? 'declined' : last?.outcome,
         loading: !plans && !last,
         choose(id) {
             setChosenId(id);

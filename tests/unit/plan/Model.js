@@ -33,6 +33,10 @@ export default class Model {
         return !this.unlocked && (plan === 'lifetime' || (plan === 'weekly' && renews));
     }
 
+    get lapse() {
+        return Math.min(this.known.until, this.known.at + 7 * DAY + 1) + this.hidden;
+    }
+
     get weeklyEnd() {
         const { due, renews } = this.weekly;
         return renews && due <= this.now ? due + 3 * DAY : due;
@@ -106,7 +110,7 @@ export default class Model {
         const end = this.now + milliseconds;
         while (this.now < end) {
             const watching = running && this.unlocked;
-            const lapse = Math.min(this.known.until, this.known.at + 7 * DAY + 1) + this.hidden;
+            const { lapse } = this;
             this.now = watching ? Math.min(lapse, end) : end;
             this.bill();
             if (watching && this.now === lapse) {

@@ -54,6 +54,7 @@ const life = fc.array(
             ),
         ),
         step('wait', 3, duration),
+        step('waitForLapse', 2, fc.constantFrom(-1, 0)),
         step('stayAway', 2, duration, fc.constantFrom(0, 0, DAY, 52 * WEEK)),
         step('setDateBack', 1, duration),
         step('connect', 2, fc.boolean()),
@@ -127,6 +128,12 @@ async function live(steps, seen) {
         async wait(milliseconds) {
             await pass(milliseconds);
             model.wait(milliseconds, true);
+        },
+
+        async waitForLapse(nudge) {
+            if (model.unlocked) {
+                await actions.wait(model.lapse - model.now + nudge);
+            }
         },
 
         // Time that passes while the app is closed is the only time that a changed date can hide.

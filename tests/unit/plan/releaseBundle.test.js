@@ -1,5 +1,5 @@
 // Holds metro.config.js to leaving the test controls out. The built browser app is searched for
-// them in tests/browser/plan.spec.js.
+// them in tests/browser/plan/purchase.spec.js.
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 

@@ -113,6 +113,6 @@ test("the terms are made from the store's plan alone", () => {
     );
     expect(describeTerms({ ...plan, trialDays: 0 }, CHECKED)).toBe(`4,50 € today. ${renewal}`);
     expect(describeTerms({ ...plan, period: null, trialDays: 0 }, CHECKED)).toBe(
-        'One payment of 4,50 € today. Nothing renews.',
+        '4,50 € today, once. Nothing renews.',
     );
 });
