@@ -17,14 +17,18 @@ import { describeNeed, describeUnconfirmed, NO_MONEY } from '../plans/wording';
 import { useApp } from '../state/AppContext';
 import { palette, shared } from '../styles/theme';
 
-// With text this much enlarged, a fixed foot would leave no room for the plans.
-const LARGE_TEXT = 1.3;
+// With less room than this, a fixed foot would hide the plans, so it scrolls with them.
+const ROOM_FOR_FOOT = 520;
 
 export default function Paywall({ navigation }) {
     const { plan, actions } = useApp();
     const checkout = useCheckout();
     const focused = useIsFocused();
-    const largeText = useWindowDimensions().fontScale >= LARGE_TEXT;
+
+    // Enlarged text makes the screen as good as shorter.
+    const { height, fontScale } = useWindowDimensions();
+    const room = height / fontScale;
+    const cramped = room < ROOM_FOR_FOOT;
 
     const { heldPlan, gained } = checkout;
     const mustCancel = gained && paysForBoth(plan.entitlement);
@@ -54,13 +58,13 @@ export default function Paywall({ navigation }) {
         <Page
             title="Go unlimited"
             action={<IconButton label="Close" icon="x" color={palette.white} onPress={close} />}
-            footer={!largeText && bar}
+            footer={!cramped && bar}
         >
             {mustCancel ? (
                 <CancelWeeklyNotice onManage={actions.plan.manage} onContinue={close} />
             ) : (
                 <ScrollView>
-                    <PaywallPitch need={describeNeed(plan.quota, Boolean(heldPlan))} />
+                    <PaywallPitch room={room} need={describeNeed(plan.quota, Boolean(heldPlan))} />
                     <View style={[shared.column, styles.offer]}>
                         {plan.status === 'unconfirmed' && (
                             <Banner
@@ -92,7 +96,7 @@ export default function Paywall({ navigation }) {
                             </View>
                         </View>
                     </View>
-                    {largeText && bar}
+                    {cramped && bar}
                 </ScrollView>
             )}
         </Page>

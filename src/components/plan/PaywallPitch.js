@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { palette, shared } from '../../styles/theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
@@ -6,18 +6,17 @@ import PaywallArt from './PaywallArt';
 
 const BENEFITS = ['Unlimited saves and shares', 'Whole batches saved in one go'];
 
-// On screens shorter than these, the picture and the headline would push the prices out of sight.
+// With less height than these, the picture and the headline would push the prices out of sight.
 const ROOM_FOR_ART = 760;
 const ROOM_FOR_HEADLINE = 630;
 
 // What a plan gives, and why it is being offered.
-export default function PaywallPitch({ need }) {
-    const { height } = useWindowDimensions();
+export default function PaywallPitch({ need, room }) {
     return (
         <View>
-            {height >= ROOM_FOR_ART && <PaywallArt />}
+            {room >= ROOM_FOR_ART && <PaywallArt />}
             <View style={[styles.words, styles.opening]}>
-                {height >= ROOM_FOR_HEADLINE && (
+                {room >= ROOM_FOR_HEADLINE && (
                     <AppText role="heading" variant="title" style={styles.centred}>
                         No more counting saves
                     </AppText>

@@ -150,3 +150,19 @@ for (const viewport of [
         });
     });
 }
+
+test('with no room for a fixed foot, it scrolls, and Close stays in view', async ({
+    app,
+    page,
+}) => {
+    await page.setViewportSize({ width: 240, height: 420 });
+    await app.press('Settings');
+    await app.press('Upgrade');
+    await app.radio('Lifetime').tap();
+    await page.screenshot({ path: test.info().outputPath('cramped-top.png') });
+    await app.button('Restore purchases').scrollIntoViewIfNeeded();
+    await expect(app.button('Close')).toBeInViewport({ ratio: 1 });
+    await page.screenshot({ path: test.info().outputPath('cramped-foot.png') });
+    await app.press('Continue');
+    await expect(app.text('Unlimited saves, for good.')).toBeVisible();
+});

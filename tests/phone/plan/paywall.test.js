@@ -26,6 +26,12 @@ import {
     subscribe,
 } from './steps';
 
+// Android deletes a shared file minutes later, and that timer would keep Jest from exiting.
+beforeAll(() => {
+    const { setTimeout: start } = globalThis;
+    globalThis.setTimeout = (...args) => start(...args).unref();
+});
+
 async function blockedAt(action) {
     await launchWithSavesUsed(3);
     await reachExport();
