@@ -43,7 +43,7 @@ function withCameraTags(file, thumbnail) {
 
 // Groups and tags that describe the pixels and their colours, and nothing else.
 const HARMLESS =
-    /^(SourceFile|ExifTool:ExifToolVersion|(System|JFIF|ICC[-_]\w+):.*|File:(File.*|MIMEType|Image.*|EncodingProcess|BitsPerSample|ColorComponents|YCbCrSubSampling)|PNG:(Image.*|BitDepth|ColorType|Compression|Filter|Interlace|ProfileName|Gamma|SRGBRendering|(WhitePoint|Red|Green|Blue)[XY])|Composite:(ImageSize|Megapixels))$/;
+    /^(SourceFile|ExifTool:ExifToolVersion|(System|JFIF|ICC[-_]\w+):.*|File:(File.*|MIMEType|Image.*|EncodingProcess|BitsPerSample|ColorComponents|YCbCrSubSampling)|PNG:(Image.*|BitDepth|ColorType|Compression|Filter|Interlace|Palette|ProfileName|Gamma|SRGBRendering|(WhitePoint|Red|Green|Blue)[XY])|Composite:(ImageSize|Megapixels))$/;
 const KEEPABLE = /^(IFD0|ExifIFD|GPS|Composite):|^File:ExifByteOrder$/;
 const NEVER = /Thumbnail|Preview|MakerNote|Artist|Serial|Owner|Comment|UniqueID/;
 

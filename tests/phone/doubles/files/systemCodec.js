@@ -1,6 +1,8 @@
 // The phone's own codecs. A bitmap is { data, width, height, icc }: RGBA values in the file's own
 // colours, with its RGB profile beside them.
+import { TextDecoder } from 'node:util';
 import { crc32, deflateSync } from 'node:zlib';
+import once from 'lodash/once';
 import { platform } from './device';
 
 const sharp = (...values) => require('sharp')(...values);
@@ -13,8 +15,17 @@ export async function toBitmap(pipeline, icc) {
     return { data, width: info.width, height: info.height, icc };
 }
 
+// libheif needs Node's TextDecoder as it loads. Expo's knows only UTF-8.
+const loadLibheif = once(() => {
+    const expos = globalThis.TextDecoder;
+    globalThis.TextDecoder = TextDecoder;
+    const libheif = require('libheif-js/wasm-bundle');
+    globalThis.TextDecoder = expos;
+    return libheif;
+});
+
 async function decodeHeic(bytes, icc) {
-    const [image] = new (require('libheif-js/wasm-bundle').HeifDecoder)().decode(bytes);
+    const [image] = new (loadLibheif().HeifDecoder)().decode(bytes);
     const [width, height] = [image.get_width(), image.get_height()];
     const bitmap = { data: Buffer.alloc(width * height * 4), width, height, icc };
     if (!(await new Promise((resolve) => image.display(bitmap, resolve)))) {

@@ -1,0 +1,106 @@
+// Generates the native projects in a temporary folder, and reads what a release build would declare.
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+
+const project = mkdtempSync(join(tmpdir(), 'face-blur-prebuild-'));
+const read = (path) => readFileSync(join(project, path), 'utf8');
+
+const run = (...command) =>
+    execFileSync(process.execPath, command, {
+        cwd: project,
+        encoding: 'utf8',
+        env: { ...process.env, CI: '1', EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
+    });
+
+function permissionsOf(variant) {
+    const manifest = read(`android/app/src/${variant}/AndroidManifest.xml`);
+    const entries = manifest.match(/<uses-permission [^>]*>/g);
+    const names = (removed) =>
+        entries
+            .filter((entry) => entry.includes('tools:node="remove"') === removed)
+            .map((entry) => entry.match(/android\.permission\.(\w+)/)[1])
+            .sort();
+    return { asked: names(false), blocked: names(true) };
+}
+
+let infoPlist;
+
+beforeAll(() => {
+    for (const name of ['app.json', 'package.json', 'plugins', 'assets/icons']) {
+        cpSync(name, join(project, name), { recursive: true });
+    }
+    symlinkSync(resolve('node_modules'), join(project, 'node_modules'), 'junction');
+    const template = resolve('node_modules/expo/template.tgz');
+    run('node_modules/expo/bin/cli', 'prebuild', '--no-install', '--template', template);
+    const parse = `require('@expo/plist').default.parse(fs.readFileSync('ios/FaceBlur/Info.plist', 'utf8'))`;
+    infoPlist = JSON.parse(run('-p', `JSON.stringify(${parse})`));
+}, 180000);
+
+afterAll(() => rmSync(project, { recursive: true }));
+
+describe('Android', () => {
+    test('a release asks only to vibrate and, on old versions, to save', () => {
+        expect(permissionsOf('main').asked).toEqual(['VIBRATE', 'WRITE_EXTERNAL_STORAGE']);
+    });
+
+    test('no library can add the network, the camera, the microphone or reading media', () => {
+        expect(permissionsOf('main').blocked).toEqual(
+            expect.arrayContaining([
+                'CAMERA',
+                'INTERNET',
+                'READ_EXTERNAL_STORAGE',
+                'READ_MEDIA_AUDIO',
+                'READ_MEDIA_IMAGES',
+                'READ_MEDIA_VIDEO',
+                'READ_MEDIA_VISUAL_USER_SELECTED',
+                'RECORD_AUDIO',
+            ]),
+        );
+    });
+
+    test.each(['debug', 'debugOptimized'])('a %s build can still reach Metro', (variant) => {
+        expect(permissionsOf(variant).asked).toContain('INTERNET');
+    });
+
+    test('nothing is backed up', () => {
+        expect(read('android/app/src/main/AndroidManifest.xml')).toContain('allowBackup="false"');
+    });
+});
+
+describe('iOS', () => {
+    // The local network string is the development client's, whose build phase strips it from a release.
+    test('the usage strings name only photos, in our own words', () => {
+        const usages = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
+        expect(usages.sort()).toEqual([
+            'NSLocalNetworkUsageDescription',
+            'NSPhotoLibraryAddUsageDescription',
+            'NSPhotoLibraryUsageDescription',
+        ]);
+        expect(read('ios/FaceBlur.xcodeproj/project.pbxproj')).toContain(
+            'Strip Local Network Keys for Release',
+        );
+        expect(infoPlist.NSPhotoLibraryUsageDescription).toMatch(/only the photos that you choose/);
+        expect(infoPlist.NSPhotoLibraryAddUsageDescription).toMatch(/photos that you save/);
+    });
+
+    test("Google's servers are pinned to a key that nobody holds", () => {
+        const { NSAllowsArbitraryLoads, NSPinnedDomains } = infoPlist.NSAppTransportSecurity;
+        expect(NSAllowsArbitraryLoads).toBe(false);
+        expect(NSPinnedDomains['googleapis.com']).toEqual({
+            NSIncludesSubdomains: true,
+            NSPinnedLeafIdentities: [{ 'SPKI-SHA256-BASE64': Buffer.alloc(32).toString('base64') }],
+        });
+    });
+
+    test('the picker is patched against its iOS 27.1 crash, and built from that source', () => {
+        const source = read('node_modules/expo-image-picker/ios/MediaHandler.swift');
+        const checks = source.match(/if .*canLoadObject\(ofClass: PHLivePhoto/g);
+        expect(checks).toEqual([expect.stringMatching(/^if options\.mediaTypes.* && /)]);
+
+        const linker = 'node_modules/expo-modules-autolinking/bin/expo-modules-autolinking.js';
+        const linked = JSON.parse(run(linker, 'resolve', '--platform', 'apple', '--json'));
+        expect(linked.configuration.buildFromSource).toContain('expo-image-picker');
+    });
+});
