@@ -12,12 +12,15 @@ const tiles = new Set();
 
 const initialise = () => (initialised ??= mlKit.initialize(OPTIONS));
 
-async function cutTile(uri, { area, width, height }) {
+async function cutTile(uri, { area, width, height, turns }) {
     const context = ImageManipulator.manipulate(uri);
     let image;
     try {
         context.crop({ originX: area.x, originY: area.y, width: area.w, height: area.h });
         context.resize({ width, height });
+        if (turns) {
+            context.rotate(90 * turns);
+        }
         image = await context.renderAsync();
         return new File((await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.92 })).uri);
     } finally {
@@ -35,9 +38,12 @@ function deleteTile(tile) {
 
 const detector = {
     lanes: 1,
+    // ML Kit wants faces of 100 px, and does not see those that lie on their side.
     levels: [
-        { side: 1600, maxZoom: 4 },
-        { side: 4000, maxZoom: 4, tile: 2200, overlap: 320 },
+        { size: 1400, maxZoom: 4 },
+        { size: 3500, maxZoom: 4, tile: 2240, overlap: 320 },
+        { size: 1400, maxZoom: 4, turns: 1 },
+        { size: 1400, maxZoom: 4, turns: 3 },
     ],
 
     async warmUp() {

@@ -1,48 +1,60 @@
-import { wrap } from 'comlink';
+import times from 'lodash/times';
 import files from './files';
+import startWorker from './images/startWorker';
 
-const LANES = Math.min(3, navigator.hardwareConcurrency ?? 2);
+const LANES = Math.min(3, navigator.hardwareConcurrency);
+const LARGE_FACE = 105;
+const NOT_ALONE = 0.48;
 
-let workers = [];
+const workers = [];
 
-function startWorker() {
-    const thread = new Worker('runtime/faces.worker.js');
-    const remote = wrap(thread);
-    const crashed = new Promise((_, reject) => {
-        thread.onerror = () => reject(new Error('The face detector stopped'));
-    });
-    const call = (method, ...values) => Promise.race([crashed, remote[method](...values)]);
-    return { thread, call, loaded: call('load') };
+// A large upright face is in sight of several levels, so the word of one is not enough.
+function temper(box, { turns }) {
+    const needsSecond = !turns && Math.max(box.w, box.h) > LARGE_FACE;
+    return needsSecond ? { ...box, confidence: Math.min(box.confidence, NOT_ALONE) } : box;
 }
 
-const workerFor = (lane) => (workers[lane] ??= startWorker());
+function workerFor(lane) {
+    if (!workers[lane] || workers[lane].hasStopped()) {
+        const worker = startWorker('faces');
+        workers[lane] = { ...worker, loaded: worker.call('load') };
+        workers[lane].loaded.catch(worker.stop);
+    }
+    return workers[lane];
+}
 
-const detector = {
+export default {
     lanes: LANES,
+
+    // FaceBoxes sees faces of about 25 to 500 px. Mirroring every other level makes it a second
+    // opinion on its neighbours. The largest come first, so that the lanes finish together.
     levels: [
-        { side: 400, maxZoom: 1 },
-        { side: 1280, maxZoom: 2 },
-        { side: 2880, maxZoom: 3, tile: 1024, overlap: 96 },
+        { size: 2200, maxZoom: 3, tile: 1408, overlap: 96, mirrored: true },
+        { size: 1320, maxZoom: 3, tile: 1664, overlap: 96 },
+        { size: 880, maxZoom: 3, mirrored: true },
+        { size: 760, maxZoom: 2, turns: 1 },
+        { size: 760, maxZoom: 2, turns: 2 },
+        { size: 760, maxZoom: 2, turns: 3 },
+        { size: 620, maxZoom: 3 },
+        { size: 420, maxZoom: 3, mirrored: true },
+        { size: 210, maxZoom: 3 },
+        { size: 100, maxZoom: 3, mirrored: true },
     ],
 
     async warmUp() {
-        try {
-            await Promise.all(Array.from({ length: LANES }, (_, lane) => workerFor(lane).loaded));
-        } catch {
-            detector.reset();
-        }
+        await Promise.allSettled(times(LANES, async (lane) => workerFor(lane).loaded));
     },
 
+    // The boxes in one pass over the preview, in that pass's own pixels.
     async scan(preview, pass, lane) {
         const worker = workerFor(lane);
         const [blob] = await Promise.all([files.blob(preview.name), worker.loaded]);
-        return worker.call('scan', preview.name, blob, pass);
+        const boxes = await worker.call('scan', preview.name, blob, pass);
+        return boxes.map((box) => temper(box, pass));
     },
 
+    // Abandons the scans under way. The next one starts afresh.
     reset() {
-        workers.forEach(({ thread }) => thread.terminate());
-        workers = [];
+        workers.forEach((worker) => worker.stop());
     },
 };
-
-export default detector;

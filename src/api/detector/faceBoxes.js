@@ -5,7 +5,10 @@ import * as tf from '@tensorflow/tfjs-core';
 
 const INPUT = 'standardize_input/sub';
 const GRID = 128;
-const WEAKEST_SCORE = 0.05;
+// Empty background scores up to about this much.
+const BACKGROUND_SCORE = 0.25;
+// The network's boxes are tight, and leave out masks, foreheads and the noses of profiles.
+const GROWTH = 1.15;
 const CENTRE_VARIANCE = 0.1;
 const SIZE_VARIANCE = 0.2;
 
@@ -44,16 +47,19 @@ function toInput({ data, width, height }, frame) {
 function decodeSpan(centre, size, limit, shift, growth) {
     const start = Math.max(0, centre - size / 2);
     const span = Math.min(limit, centre + size / 2) - start;
-    const length = span * Math.exp(growth * SIZE_VARIANCE);
+    const length = GROWTH * span * Math.exp(growth * SIZE_VARIANCE);
     return [start + span * (0.5 + shift * CENTRE_VARIANCE) - length / 2, length];
 }
+
+// Counted from the background's score, so that many passes over nothing add up to nothing.
+const confidenceOf = (score) => ((score - BACKGROUND_SCORE) / (1 - BACKGROUND_SCORE)) ** 0.85;
 
 function decodeHead({ stride, anchors }, logits, codes, frame) {
     const columns = frame.width / stride;
     const boxes = [];
     for (let index = 0; index < logits.length / 2; index++) {
-        const confidence = 1 / (1 + Math.exp(logits[2 * index] - logits[2 * index + 1]));
-        if (confidence >= WEAKEST_SCORE) {
+        const score = 1 / (1 + Math.exp(logits[2 * index] - logits[2 * index + 1]));
+        if (score > BACKGROUND_SCORE) {
             const cell = Math.floor(index / anchors.length);
             const anchor = anchors[index % anchors.length];
             const centreX = (cell % columns) * stride + anchor.x;
@@ -61,7 +67,7 @@ function decodeHead({ stride, anchors }, logits, codes, frame) {
             const [down, across, taller, wider] = codes.subarray(4 * index, 4 * index + 4);
             const [x, w] = decodeSpan(centreX, anchor.size, frame.width, across, wider);
             const [y, h] = decodeSpan(centreY, anchor.size, frame.height, down, taller);
-            boxes.push({ x, y, w, h, confidence });
+            boxes.push({ x, y, w, h, confidence: confidenceOf(score) });
         }
     }
     return boxes;

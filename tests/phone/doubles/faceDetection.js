@@ -6,11 +6,12 @@ import { fileURLToPath } from 'node:url';
 const SMALLEST_FACE = 100;
 
 // The network stands in for ML Kit's own. Shrinking the image keeps it quick.
-const ZOOMS = [0.1, 0.4];
+const ZOOMS = [0.1, 0.25, 0.5];
 
 let options;
 let behaviour;
 let held = [];
+let failsToStart = false;
 
 // What tests steer and read. Everything returns to normal after each test.
 export const mlKit = {
@@ -49,8 +50,8 @@ export const mlKit = {
     answer(boxes) {
         const scan = jest.spyOn(require('../../../src/api/detector').default, 'scan');
         behaviour = async (_, { width, height }) => {
-            const [preview, { area }] = scan.mock.lastCall;
-            const whole = area.w === preview.width && area.h === preview.height;
+            const [preview, { area, turns }] = scan.mock.lastCall;
+            const whole = !turns && area.w === preview.width && area.h === preview.height;
             return (whole ? boxes : []).map(({ x, y, w, h }) => ({
                 x: x * width,
                 y: y * height,
@@ -60,7 +61,13 @@ export const mlKit = {
         };
     },
 
+    // The next call of initialize rejects.
+    failToStart() {
+        failsToStart = true;
+    },
+
     restore() {
+        failsToStart = false;
         behaviour = undefined;
     },
 };
@@ -79,16 +86,27 @@ async function findFaces(bytes, { width, height }, minFaceSize) {
             .raw()
             .toBuffer();
         for (const { x, y, w, h, confidence } of findBoxes(model, { ...size, data })) {
-            boxes.push({ x: x / zoom, y: y / zoom, w: w / zoom, h: h / zoom, confidence });
+            boxes.push({
+                x: x / zoom,
+                y: y / zoom,
+                w: w / zoom,
+                h: h / zoom,
+                confidence,
+                level: zoom,
+            });
         }
     }
-    return mergeBoxes(boxes.filter((box) => box.confidence >= 0.8)).filter(
+    return mergeBoxes(boxes, 0.88).filter(
         ({ w, h }) => Math.max(w, h) >= Math.max(SMALLEST_FACE, minFaceSize * width),
     );
 }
 
 const mockModule = {
     async initialize(given) {
+        if (failsToStart) {
+            failsToStart = false;
+            throw new Error('ML Kit did not start');
+        }
         options = { performanceMode: 'fast', minFaceSize: 0.1, ...given };
     },
 

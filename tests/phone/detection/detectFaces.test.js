@@ -1,0 +1,148 @@
+import detector from '../../../src/api/detector';
+import detectFaces, { TIMEOUT_MS } from '../../../src/photo/detection/detectFaces';
+import { card, decode, sample, sampleAt } from '../../support/photos';
+import { grid, HARD_PHOTOS, inEllipse, portraits } from '../../support/portraits';
+import { mlKit } from '../doubles/faceDetection';
+import { device } from '../doubles/files';
+import { BAR, open, save } from '../files/steps';
+
+const plain = async (id) => open(await card(400, 300).jpeg().toBuffer(), id);
+
+async function firstPass() {
+    while (mlKit.passes.length === 0) {
+        await new Promise((resolve) => setImmediate(resolve));
+    }
+}
+
+function expectNoTileLeft() {
+    expect(device.files().filter((name) => name.startsWith('ImageManipulator'))).toEqual([]);
+    expect(device.unreleased).toBe(0);
+}
+
+async function expectOneFaceEach(width, height, heads) {
+    const { bytes, features } = await portraits(width, height, heads);
+    const photo = await open(bytes);
+    const faces = await detectFaces(photo);
+    const holders = features.map((points) =>
+        faces.filter(({ bounds }) => points.every((point) => inEllipse(bounds, point))),
+    );
+    expect(holders.map(({ length }) => length)).toEqual(heads.map(() => 1));
+    expect(faces).toHaveLength(heads.length);
+    return { photo, faces, features };
+}
+
+afterEach(() => jest.useRealTimers());
+
+test.each([
+    [1, 3],
+    [3, 3],
+    [4, 4],
+    [5, 5],
+    [6, 4],
+])('sample %i holds %i faces, each with confidence 1', async (number, count) => {
+    const faces = await detectFaces(await open(sample(number)));
+    expect(faces.map(({ confidence }) => confidence)).toEqual(Array(count).fill(1));
+});
+
+test('a 12 MP photo takes seven accurate passes, and leaves no tile behind', async () => {
+    expect(await detectFaces(await open(await sampleAt(1, 4000, 3000)))).toHaveLength(3);
+    expect(mlKit.passes).toHaveLength(7);
+    expect(mlKit.options.performanceMode).toBe('accurate');
+    expectNoTileLeft();
+});
+
+test('a box comes back in source pixels, padded by 15% a side', async () => {
+    mlKit.answer([{ x: 0.25, y: 0.5, w: 0.1, h: 0.2 }]);
+    const [{ bounds }] = await detectFaces(await open(await card(4000, 3000).jpeg().toBuffer()));
+    const expected = { x: 1000 - 60, y: 1500 - 90, w: 400 + 120, h: 600 + 180 };
+    Object.entries(expected).forEach(([key, value]) =>
+        expect(Math.abs(bounds[key] - value)).toBeLessThan(3),
+    );
+});
+
+// The middle row and column lie on the seams between tiles.
+test.each([48, 90, 150])('a crowd of %i px faces is found once each', async (size) => {
+    const heads = grid(5, 3, 320, size).map((head) => ({ ...head, y: head.y + 120 }));
+    await expectOneFaceEach(1600, 1200, heads);
+});
+
+test.each(HARD_PHOTOS)('%s is saved with eyes, nose and mouth covered', async (_, ...layout) => {
+    const { photo, faces, features } = await expectOneFaceEach(...layout);
+    const covers = faces.map(({ bounds }, id) => ({ id, shape: 'ellipse', bounds, style: BAR }));
+    const saved = await decode(await save(photo, covers));
+    features.flat().forEach(({ x, y }) => {
+        expect(Math.max(...saved.at(x, y).slice(0, 3))).toBeLessThan(6);
+    });
+});
+
+test.each([
+    [1, 1],
+    [3, 1600],
+    [1600, 2],
+])('a %i by %i photo has no faces, and no error', async (width, height) => {
+    expect(await detectFaces(await open(await card(width, height).png().toBuffer()))).toEqual([]);
+});
+
+test('one failed pass fails the search, and the next search works', async () => {
+    const photo = await open(sample(1));
+    mlKit.fail({ after: 2 });
+    await expect(detectFaces(photo)).rejects.toThrow('ML Kit failed');
+    expect(mlKit.passes).toHaveLength(3);
+    expectNoTileLeft();
+    mlKit.restore();
+    expect(await detectFaces(photo)).toHaveLength(3);
+});
+
+test.each([
+    ['a full disk', () => (device.diskFull = true)],
+    ['a purged preview', (photo) => device.purge(photo.preview.name)],
+])('%s fails the search and leaks nothing', async (_, spoil) => {
+    const photo = await plain();
+    spoil(photo);
+    await expect(detectFaces(photo)).rejects.toThrow();
+    expectNoTileLeft();
+});
+
+test('a hung detector times out, its tile is deleted, and the next search works', async () => {
+    const photo = await open(sample(1));
+    jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+    mlKit.hang();
+    const search = detectFaces(photo);
+    await firstPass();
+    jest.advanceTimersByTime(TIMEOUT_MS);
+    await expect(search).rejects.toThrow('timed out');
+    expectNoTileLeft();
+    mlKit.restore();
+    expect(await detectFaces(photo)).toHaveLength(3);
+});
+
+test('an answer that comes after the timeout starts no further pass', async () => {
+    const photo = await plain();
+    jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+    mlKit.answer([]);
+    const release = mlKit.hold();
+    const search = detectFaces(photo);
+    await firstPass();
+    jest.advanceTimersByTime(TIMEOUT_MS);
+    await expect(search).rejects.toThrow('timed out');
+    jest.useRealTimers();
+    const { calls, results } = detector.scan.mock;
+    const started = calls.length;
+    release();
+    await results.at(-1).value;
+    await new Promise((resolve) => setImmediate(resolve));
+    expect(calls).toHaveLength(started);
+});
+
+test('photos searched at once each keep their own faces', async () => {
+    const photos = [await open(sample(1), 'a'), await plain('b'), await open(sample(4), 'c')];
+    const found = await Promise.all(photos.map(detectFaces));
+    expect(found.map(({ length }) => length)).toEqual([3, 0, 4]);
+});
+
+test('a warm-up that fails is silent, and the search starts the detector again', async () => {
+    detector.reset();
+    mlKit.failToStart();
+    await expect(detector.warmUp()).resolves.toBeUndefined();
+    expect(await detectFaces(await open(sample(1)))).toHaveLength(3);
+});
