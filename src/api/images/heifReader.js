@@ -69,10 +69,15 @@ export default function readHeif(heif, bytes) {
     // Sizes and positions are those of the upright picture.
     const [width, height] = [picture.get_width(), picture.get_height()];
     succeeds('image_handle_get_image_tiling', 1, out);
-    const [, columns, rows, tileWidth, tileHeight, gridWidth, gridHeight, top, left] = wordsAt(
+    const [, columns, rows, tileWidth, tileHeight, gridWidth, gridHeight, ...offsets] = wordsAt(
         out,
         9,
     );
+
+    // A turn can bring the grid's overhang to the top or left. libheif says when, but its figure is
+    // the visible part of those tiles.
+    const top = offsets[0] && rows * tileHeight - height;
+    const left = offsets[1] && columns * tileWidth - width;
     const isPlainGrid =
         rows > 1 && gridWidth === width && gridHeight === height && !picture.has_alpha_channel();
 

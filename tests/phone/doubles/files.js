@@ -26,6 +26,13 @@ jest.mock('react-native-worklets', () => ({
     },
 }));
 
+// Android deletes a shared file minutes later, which must not keep Jest waiting.
+const startTimer = globalThis.setTimeout;
+globalThis.setTimeout = (callback, delay, ...values) => {
+    const timer = startTimer(callback, delay, ...values);
+    return delay > 60000 ? timer.unref() : timer;
+};
+
 beforeAll(() => decodeAsNativeSkia(require('@shopify/react-native-skia').Skia));
 beforeEach(resetDevice);
 afterAll(() => device.purge(''));

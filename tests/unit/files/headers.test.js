@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import piexif from 'piexifjs';
 import { layoutOf } from '../../../src/photo/files/formats';
 import inspect from '../../../src/photo/files/inspect';
