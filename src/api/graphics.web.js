@@ -20,7 +20,6 @@ export default {
         }
         pixels.toTypedArray().fill(0);
         const surface = new JsiSkSurface(CanvasKit, raster);
-        surface.copyPixels = () => pixels.toTypedArray().slice();
         surface.dispose = () => {
             raster.delete();
             CanvasKit.Free(pixels);

@@ -2,6 +2,7 @@ import { File } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { FlipType, ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import files from './files';
+import graphics from './graphics';
 import skiaCodec from './images/skiaCodec';
 
 const DETAIL_QUALITY = 0.95;
@@ -112,5 +113,25 @@ export default {
         return skiaCodec.decode(await bytesOfCopy(files.uri(name), options));
     },
 
-    encode: skiaCodec.encode,
+    // Decodes a JPEG or PNG, calls `paint(canvas, image)` with the picture on the canvas, and encodes
+    // the result. `paint` may read and change only the rectangles of `options.areas`.
+    async repaint(name, { paint, ...options }) {
+        const image = await skiaCodec.decode(await files.read(name));
+        let surface;
+        try {
+            try {
+                surface = graphics.makeSurface(image.width(), image.height());
+                if (!surface) {
+                    throw new Error('There is no memory for the surface');
+                }
+                surface.getCanvas().drawImage(image, 0, 0);
+                paint(surface.getCanvas(), image);
+            } finally {
+                image.dispose();
+            }
+            return await skiaCodec.encode(surface, options);
+        } finally {
+            surface?.dispose();
+        }
+    },
 };

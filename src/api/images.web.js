@@ -2,6 +2,7 @@
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { transfer } from 'comlink';
 import files from './files';
+import paintPatches from './images/paintPatches';
 import startWorker from './images/startWorker';
 
 const HEIC_LANES = Math.min(4, navigator.hardwareConcurrency);
@@ -66,9 +67,15 @@ export default {
         return toSkia(await call('decode', await files.blob(name), rect, size));
     },
 
-    async encode(surface, options) {
-        const pixels = surface.copyPixels();
-        const raster = { pixels, width: surface.width(), height: surface.height() };
-        return call('encode', transfer(raster, [pixels.buffer]), options);
+    // The picture stays in the worker. Only the areas to be painted come here and go back.
+    async repaint(name, { areas, paint, ...options }) {
+        const { key, patches, ...size } = await call('cutPatches', await files.blob(name), areas);
+        try {
+            paintPatches(size, patches, paint);
+            const buffers = patches.map(({ pixels }) => pixels.buffer);
+            return await call('encodePatched', key, transfer(patches, buffers), options);
+        } finally {
+            call('close', key).catch(() => {});
+        }
     },
 };

@@ -1,12 +1,22 @@
-// Lends a canvas in main memory, which has no GPU's size limit and is quick to read back. Its pixels
-// are freed at once afterwards, where the garbage collector would take its time.
-export async function withContext({ width, height }, work) {
-    const canvas = new OffscreenCanvas(width, height);
-    const context = canvas.getContext('2d', { willReadFrequently: true });
+// A canvas in main memory, which has no GPU's size limit and is quick to read back.
+export function makeContext({ width, height }) {
+    const context = new OffscreenCanvas(width, height).getContext('2d', {
+        willReadFrequently: true,
+    });
     context.imageSmoothingQuality = 'high';
+    return context;
+}
+
+// Frees the pixels at once, where the garbage collector would take its time.
+export function release(context) {
+    context.canvas.width = 0;
+}
+
+export async function withContext(size, work) {
+    const context = makeContext(size);
     try {
         return await work(context);
     } finally {
-        canvas.width = 0;
+        release(context);
     }
 }

@@ -1,6 +1,6 @@
 // Decodes, scales and encodes with the browser's codecs. Every canvas is sRGB.
 import { expose, transfer } from 'comlink';
-import { withContext } from './canvas';
+import { makeContext, release, withContext } from './canvas';
 
 const opened = new Map();
 let lastKey = 0;
@@ -97,9 +97,29 @@ expose({
         }
     },
 
-    encode: ({ pixels, width, height }, options) =>
-        withContext({ width, height }, (context) => {
-            context.putImageData(new ImageData(unpremultiply(pixels), width, height), 0, 0);
-            return bytesOf(context, options);
-        }),
+    async cutPatches(blob, areas) {
+        const bitmap = await createImageBitmap(blob);
+        const { width, height } = bitmap;
+        const context = makeContext(bitmap);
+        context.globalCompositeOperation = 'copy';
+        context.drawImage(bitmap, 0, 0);
+        const patches = areas.map((area) => ({
+            ...area,
+            pixels: premultiply(context.getImageData(area.x, area.y, area.w, area.h).data),
+        }));
+        bitmap.close();
+        opened.set(++lastKey, { context, close: () => release(context) });
+        return transfer(
+            { key: lastKey, width, height, patches },
+            patches.map(({ pixels }) => pixels.buffer),
+        );
+    },
+
+    encodePatched(key, patches, options) {
+        const { context } = opened.get(key);
+        for (const { x, y, w, h, pixels } of patches) {
+            context.putImageData(new ImageData(unpremultiply(pixels), w, h), x, y);
+        }
+        return bytesOf(context, options);
+    },
 });

@@ -1,8 +1,8 @@
 import { customAlphabet } from 'nanoid/non-secure';
 import files from '../../api/files';
-import graphics from '../../api/graphics';
 import images from '../../api/images';
 import drawCovers from '../drawing/drawCovers';
+import coveredAreas from './coveredAreas';
 import { requireFile } from './failures';
 import { layoutOf } from './formats';
 import { extensionOf } from './places';
@@ -12,28 +12,19 @@ const QUALITY = 0.92;
 // A name tells nothing of the original, the time, or that anything was hidden.
 const randomName = customAlphabet('0123456789abcdefghijklmnopqrstuvwxyz', 10);
 
-async function drawCovered({ sourceUri, width, height }, covers) {
-    const image = await images.load(sourceUri);
-    let surface;
-    try {
-        // Covers were placed on a picture of this size. On any other they would miss.
-        if (image.width() !== width || image.height() !== height) {
-            throw new Error('The working copy has changed size');
-        }
-        surface = graphics.makeSurface(width, height);
-        if (!surface) {
-            throw new Error('There is no memory for the surface');
-        }
-        const canvas = surface.getCanvas();
-        canvas.drawImage(image, 0, 0);
-        drawCovers(canvas, { width, height, images: [image] }, covers);
-        return surface;
-    } catch (error) {
-        surface?.dispose();
-        throw error;
-    } finally {
-        image.dispose();
-    }
+function encodeCovered({ sourceUri, width, height, mimeType }, covers) {
+    return images.repaint(sourceUri, {
+        areas: coveredAreas({ width, height }, covers),
+        mimeType,
+        quality: QUALITY,
+        paint(canvas, image) {
+            // Covers were placed on a picture of this size. On any other they would miss.
+            if (image.width() !== width || image.height() !== height) {
+                throw new Error('The working copy has changed size');
+            }
+            drawCovers(canvas, { width, height, images: [image] }, covers);
+        },
+    });
 }
 
 async function colourPartsOf({ sourceUri }) {
@@ -50,11 +41,7 @@ export default async function exportPhoto(photo, covers, { stripMetadata }) {
     const tagsName = stripMetadata === false ? photo.tagsName : null;
     await Promise.all([sourceUri, tagsName].filter(Boolean).map(requireFile));
 
-    const surface = await drawCovered(photo, covers);
-    const encoded = await images
-        .encode(surface, { mimeType, quality: QUALITY })
-        .finally(() => surface.dispose());
-
+    const encoded = await encodeCovered(photo, covers);
     const tags = tagsName && (await files.read(tagsName));
     return {
         name: `photo-${randomName()}.${extensionOf(mimeType)}`,
