@@ -3,15 +3,19 @@ import files from './files';
 import startWorker from './images/startWorker';
 
 const LANES = Math.min(3, navigator.hardwareConcurrency);
-const LARGE_FACE = 105;
+const LARGE_FACE = 160;
 const NOT_ALONE = 0.48;
 
 const workers = [];
 
-// A large upright face is in sight of several levels, so the word of one is not enough.
+// A false cover does most harm when it is large. Upright, a large face is in sight of several
+// levels, so the word of one is not enough. Turned, only one level looks, so it has to be surer.
 function temper(box, { turns }) {
-    const needsSecond = !turns && Math.max(box.w, box.h) > LARGE_FACE;
-    return needsSecond ? { ...box, confidence: Math.min(box.confidence, NOT_ALONE) } : box;
+    if (Math.max(box.w, box.h) <= LARGE_FACE) {
+        return box;
+    }
+    const confidence = turns ? box.confidence ** 2 : Math.min(box.confidence, NOT_ALONE);
+    return { ...box, confidence };
 }
 
 function workerFor(lane) {
@@ -29,13 +33,11 @@ export default {
     // FaceBoxes sees faces of about 25 to 500 px. Mirroring every other level makes it a second
     // opinion on its neighbours. The largest come first, so that the lanes finish together.
     levels: [
-        { size: 2200, maxZoom: 3, tile: 1408, overlap: 96, mirrored: true },
+        { size: 2130, maxZoom: 3, tile: 1408, overlap: 96, mirrored: true },
         { size: 1320, maxZoom: 3, tile: 1664, overlap: 96 },
         { size: 880, maxZoom: 3, mirrored: true },
-        { size: 760, maxZoom: 2, turns: 1 },
-        { size: 760, maxZoom: 2, turns: 2 },
-        { size: 760, maxZoom: 2, turns: 3 },
-        { size: 620, maxZoom: 3 },
+        ...[1, 2, 3].map((turns) => ({ size: 735, maxZoom: 2, turns })),
+        { size: 590, maxZoom: 3 },
         { size: 420, maxZoom: 3, mirrored: true },
         { size: 210, maxZoom: 3 },
         { size: 100, maxZoom: 3, mirrored: true },

@@ -4,6 +4,8 @@
 import * as tf from '@tensorflow/tfjs-core';
 
 const INPUT = 'standardize_input/sub';
+const FIRST_LAYER = 'conv1/batch_norm/FusedBatchNorm';
+const FIRST_POOL = 'pool1/MaxPool';
 const GRID = 128;
 // Empty background scores up to about this much.
 const BACKGROUND_SCORE = 0.25;
@@ -29,18 +31,33 @@ const OUTPUTS = HEADS.flatMap((_, head) => [
     `prediction_layers/box_encoding_predictor_${head}/BiasAdd`,
 ]);
 
+const LEVELS = Float32Array.from({ length: 256 }, (_, level) => level / 127.5 - 1);
+
+// Shared by every pass, so that a batch leaves little for the garbage collector.
+let room = new Float32Array(0);
+
 // RGB from -1 to 1, on black up to the next multiple of the grid.
 function toInput({ data, width, height }, frame) {
-    const values = new Float32Array(frame.width * frame.height * 3).fill(-1);
+    const length = frame.width * frame.height * 3;
+    room = room.length < length ? new Float32Array(length) : room;
+    const values = room.subarray(0, length).fill(-1);
     for (let y = 0; y < height; y++) {
         let to = y * frame.width * 3;
         for (let from = y * width * 4, end = from + width * 4; from < end; from += 4) {
-            values[to++] = data[from] / 127.5 - 1;
-            values[to++] = data[from + 1] / 127.5 - 1;
-            values[to++] = data[from + 2] / 127.5 - 1;
+            values[to++] = LEVELS[data[from]];
+            values[to++] = LEVELS[data[from + 1]];
+            values[to++] = LEVELS[data[from + 2]];
         }
     }
     return tf.tensor4d(values, [1, frame.height, frame.width, 3]);
+}
+
+// The graph joins its first layer to that layer's negative, then pools. Pooling first gives the
+// same values, and leaves a quarter as much to join.
+function runNetwork(model, input) {
+    const first = model.execute({ [INPUT]: input }, FIRST_LAYER);
+    const pooled = [first, tf.neg(first)].map((half) => tf.maxPool(half, 3, 2, 'same'));
+    return model.execute({ [FIRST_POOL]: tf.concat(pooled, 3) }, OUTPUTS);
 }
 
 // One axis of a box, as [start, length]. The network learnt from anchors clipped to its input.
@@ -52,7 +69,8 @@ function decodeSpan(centre, size, limit, shift, growth) {
 }
 
 // Counted from the background's score, so that many passes over nothing add up to nothing.
-const confidenceOf = (score) => ((score - BACKGROUND_SCORE) / (1 - BACKGROUND_SCORE)) ** 0.85;
+// The power is tuned: a score of 0.57 alone makes a face.
+const confidenceOf = (score) => ((score - BACKGROUND_SCORE) / (1 - BACKGROUND_SCORE)) ** 0.8;
 
 function decodeHead({ stride, anchors }, logits, codes, frame) {
     const columns = frame.width / stride;
@@ -79,11 +97,9 @@ export default function findBoxes(model, image) {
         width: Math.ceil(image.width / GRID) * GRID,
         height: Math.ceil(image.height / GRID) * GRID,
     };
-    const outputs = tf.tidy(() =>
-        model
-            .execute({ [INPUT]: toInput(image, frame) }, OUTPUTS)
-            .map((output) => output.dataSync()),
-    );
+    const tensors = tf.tidy(() => runNetwork(model, toInput(image, frame)));
+    const outputs = tensors.map((tensor) => tensor.dataSync());
+    tf.dispose(tensors);
     return HEADS.flatMap((head, index) =>
         decodeHead(head, outputs[2 * index], outputs[2 * index + 1], frame),
     );

@@ -96,7 +96,7 @@ async function findFaces(bytes, { width, height }, minFaceSize) {
             });
         }
     }
-    return mergeBoxes(boxes, 0.88).filter(
+    return mergeBoxes(boxes, 0.89).filter(
         ({ w, h }) => Math.max(w, h) >= Math.max(SMALLEST_FACE, minFaceSize * width),
     );
 }
