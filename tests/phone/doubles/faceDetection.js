@@ -1,7 +1,9 @@
 // A double for ML Kit's native module. It finds faces in the pixels that it is handed, and answers
 // as the wrapper's Kotlin and Swift do: `frame.size.x`, no confidence, nothing under 100 px.
+import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { memoize } from 'lodash';
 
 const SMALLEST_FACE = 100;
 
@@ -101,6 +103,12 @@ async function findFaces(bytes, { width, height }, minFaceSize) {
     );
 }
 
+// Tests open the same photos again and again.
+const recallFaces = memoize(
+    findFaces,
+    (bytes, _, minFaceSize) => createHash('sha1').update(bytes).digest('hex') + minFaceSize,
+);
+
 const mockModule = {
     async initialize(given) {
         if (failsToStart) {
@@ -117,7 +125,7 @@ const mockModule = {
         const bytes = readFileSync(fileURLToPath(uri));
         const { width, height } = await require('sharp')(bytes).metadata();
         mlKit.passes.push({ uri, width, height });
-        const find = () => findFaces(bytes, { width, height }, options.minFaceSize);
+        const find = () => recallFaces(bytes, { width, height }, options.minFaceSize);
         const boxes = await (behaviour ? behaviour(find, { width, height }) : find());
         const faces = boxes.map(({ x, y, w, h }) => ({
             frame: {
