@@ -46,7 +46,9 @@ const EMOJI = {
 const images = {};
 for (const [emoji, name] of Object.entries(EMOJI)) {
     const svg = `node_modules/fluentui-emoji/icons/flat/${name}.svg`;
-    const png = await sharp(svg, { density: 1200 }).resize(512).png({ palette: true }).toBuffer();
+    const trimmed = await sharp(svg, { density: 1600 }).trim().toBuffer();
+    const square = sharp(trimmed).resize(512, 512, { fit: 'contain', background: '#0000' });
+    const png = await square.png({ palette: true }).toBuffer();
     images[emoji] = { name: name.replaceAll('-', ' '), png: png.toString('base64') };
 }
 mkdirSync('assets/emoji', { recursive: true });

@@ -17,7 +17,8 @@ export default {
     // Cuts off what overflows a view, for good.
     clipped: { overflow: 'hidden' },
 
-    // Both return a function that stops listening.
+    // These return a function that stops listening.
+    claimTouches: () => () => {},
     onKey: () => () => {},
     onWheel: () => () => {},
 };

@@ -38,6 +38,10 @@ export default {
 
     onKey: (getHandlers) => listen(window, 'keydown', (event) => answer(event, getHandlers())),
 
+    // Chromium takes a fast drag for a fling, even where nothing scrolls, and spends the next tap on
+    // stopping it.
+    claimTouches: (view) => listen(view, 'touchmove', (event) => event.preventDefault()),
+
     // Calls back with the pointer's place in the view, and a zoom factor or a distance to pan.
     onWheel: (view, listener) =>
         listen(view, 'wheel', (event) => {

@@ -26,7 +26,8 @@ export default function Choice({ label, icon, isChosen, onPress }) {
 const styles = StyleSheet.create({
     tile: {
         flexGrow: 1,
-        paddingHorizontal: 6,
+        flexShrink: 1,
+        paddingHorizontal: 4,
         paddingVertical: 4,
         borderRadius: 10,
         backgroundColor: palette.offWhite,

@@ -1,10 +1,9 @@
-import { Picker } from '@react-native-picker/picker';
 import { StyleSheet, View } from 'react-native';
-import EMOJI from '../../assets/emoji/emoji.json';
 import { hasIntensity, isWeak, STYLE_NAMES } from '../editing/styles';
-import { fonts, palette, shared, TOUCH_TARGET } from '../styles/theme';
+import { palette, shared } from '../styles/theme';
 import AppText from './AppText';
 import Choice from './Choice';
+import EmojiPicker from './EmojiPicker';
 import StepSlider from './StepSlider';
 
 const ICONS = { blur: 'droplet', pixelate: 'grid', bar: 'minus-square', emoji: 'smile' };
@@ -60,18 +59,10 @@ export default function StylePicker({ style, onPreview, onChange }) {
                     </AppText>
                 )}
                 {style.type === 'emoji' && (
-                    <Picker
-                        accessibilityLabel="Emoji"
-                        selectedValue={style.emoji}
-                        // Android's dialog can hand back null.
-                        onValueChange={(emoji) => emoji && onChange({ ...style, emoji })}
-                        style={styles.picker}
-                        itemStyle={styles.wheel}
-                    >
-                        {Object.entries(EMOJI).map(([emoji, { name }]) => (
-                            <Picker.Item key={emoji} value={emoji} label={`${emoji}  ${name}`} />
-                        ))}
-                    </Picker>
+                    <EmojiPicker
+                        value={style.emoji}
+                        onChange={(emoji) => onChange({ ...style, emoji })}
+                    />
                 )}
             </View>
         </View>
@@ -85,16 +76,4 @@ const styles = StyleSheet.create({
     intensity: { minWidth: 96 },
     warning: { color: palette.deepRaspberry, fontSize: 13, textAlign: 'center' },
     note: { marginTop: 14, textAlign: 'center' },
-    picker: {
-        minHeight: TOUCH_TARGET,
-        marginTop: 8,
-        paddingHorizontal: 10,
-        borderWidth: 0,
-        borderRadius: 10,
-        backgroundColor: palette.offWhite,
-        color: palette.charcoal,
-        fontFamily: fonts.regular,
-        fontSize: 16,
-    },
-    wheel: { height: 96, color: palette.charcoal, fontSize: 18 },
 });

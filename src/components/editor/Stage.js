@@ -50,6 +50,8 @@ export default function Stage({ photo, source, camera, editor, onError }) {
     });
     const gesture = useStageGesture(camera, liveTools, landed, onOutcome);
 
+    useEffect(() => input.claimTouches(surface.current), []);
+
     useEffect(() => {
         const rest = debounce(settle, WHEEL_REST_MS);
         return input.onWheel(surface.current, (step) => {

@@ -6,6 +6,7 @@ import fillShape from './fillShape';
 import { colourPaint, scoped, sizeOf, skRect } from './skia';
 
 const FILL = '#FFE9A8';
+const MOST_STRETCH = 1.4;
 
 // Decoded once on each thread that draws. A worklet cannot change its module's variables.
 function emojiImage(emoji) {
@@ -33,15 +34,30 @@ function spotsAlong(line, gap) {
     return spots;
 }
 
-// An opaque fill, with one emoji in its middle or a trail of them along a stroke.
+// Where the emoji go: a trail along a stroke, one in the middle of a box, and on a face one that is
+// stretched a little to fill the ellipse.
+function placesOn({ shape, bounds, line, strokeWidth }) {
+    if (shape === 'stroke') {
+        return spotsAlong(line, strokeWidth).map((spot) =>
+            rectAround(spot, strokeWidth, strokeWidth),
+        );
+    }
+    const longest = Math.min(bounds.w, bounds.h) * (shape === 'ellipse' ? MOST_STRETCH : 1);
+    return [rectAround(centreOf(bounds), Math.min(bounds.w, longest), Math.min(bounds.h, longest))];
+}
+
+// An opaque fill over the whole region, with the emoji on top.
 export default function drawEmoji(canvas, cover) {
-    const { bounds, line, style } = cover;
-    const side = cover.strokeWidth ?? Math.min(bounds.w, bounds.h);
-    const image = emojiImage(style.emoji);
+    const image = emojiImage(cover.style.emoji);
     const whole = skRect(rectOf(sizeOf(image)));
     scoped((own) => fillShape(canvas, cover, own(colourPaint(FILL)), 0));
-    for (const spot of line ? spotsAlong(line, side) : [centreOf(bounds)]) {
-        const place = skRect(rectAround(spot, side, side));
-        canvas.drawImageRectOptions(image, whole, place, FilterMode.Linear, MipmapMode.Nearest);
+    for (const place of placesOn(cover)) {
+        canvas.drawImageRectOptions(
+            image,
+            whole,
+            skRect(place),
+            FilterMode.Linear,
+            MipmapMode.Nearest,
+        );
     }
 }
