@@ -14,6 +14,9 @@ export default {
     // Props that make a control answer keys, given as { key: handler }.
     keys: () => ({}),
 
+    // The pointer type of touches that stand for key presses. A phone has none.
+    keyPointer: null,
+
     // Cuts off what overflows a view, for good.
     clipped: { overflow: 'hidden' },
 

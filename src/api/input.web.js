@@ -1,3 +1,5 @@
+import { PointerType } from 'react-native-gesture-handler';
+
 // A wheel's step in lines or pages counts as this many pixels.
 const LINE_HEIGHT = 16;
 
@@ -32,6 +34,9 @@ export default {
     }),
 
     keys,
+
+    // Gesture handler reports Space and Enter as taps too, which would switch a face twice.
+    keyPointer: PointerType.KEY,
 
     // A view whose overflow is only hidden still scrolls when something in it takes the focus.
     clipped: { overflow: 'clip' },

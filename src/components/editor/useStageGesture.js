@@ -2,9 +2,11 @@ import { useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import input from '../../api/input';
 import { fingerDown, fingerHeld, fingersLost, fingersMove, fingerUp } from '../../editing/touches';
 
 const LONG_PRESS_MS = 450;
+const { keyPointer } = input;
 
 // Feeds raw touches to editing/touches on the UI thread. React hears only each gesture's outcome.
 // Raw touches are exact: the stock pan starts where it was recognised, and the stock pinch drifts.
@@ -31,8 +33,11 @@ export default function useStageGesture({ liveView, liveTouch }, liveTools, land
 
         return Gesture.Manual()
             .withTestId('stage')
-            .onTouchesDown(({ allTouches }) => {
+            .onTouchesDown(({ allTouches, pointerType }) => {
                 'worklet';
+                if (pointerType === keyPointer) {
+                    return;
+                }
                 const press = presses.get() + 1;
                 presses.set(press);
                 advance((state) => fingerDown(state, allTouches));
