@@ -1,0 +1,109 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { range, times } from 'lodash';
+import BillingService from '../../../src/api/BillingService';
+import * as drawing from '../../../src/photo/drawing/drawCovers';
+import { keyOf } from '../../../src/state/photos/records';
+import { decode } from '../../support/photos';
+import { mlKit } from '../doubles/faceDetection';
+import { device } from '../doubles/files';
+import { editorReady, findText, launch, pick, press, relaunch, showStage, until } from '../driver';
+import {
+    chequers,
+    faceNames,
+    LEFT,
+    RIGHT,
+    rows,
+    rowsBecome,
+    statesIn,
+    storedPhotos,
+} from './steps';
+
+// Each photo has a width of its own, which tells the saved files apart.
+const widthsOf = (count) => times(count, (index) => 160 + 8 * index);
+
+const pickWidths = async (widths) =>
+    pick(...(await Promise.all(widths.map((width) => chequers({ width, height: 120 })))));
+
+async function expectSavedAndCovered(widths) {
+    const files = device.saved.map(({ bytes }) => bytes);
+    expect((await Promise.all(files.map(decode))).map(({ width }) => width)).toEqual(widths);
+    for (const bytes of files) {
+        expect(await statesIn(bytes, [LEFT, RIGHT])).toEqual(['covered', 'bare']);
+    }
+}
+
+beforeEach(async () => {
+    await BillingService.purchase('lifetime');
+    mlKit.answer([LEFT]);
+    await launch();
+});
+
+test('acceptance 10: a subscriber saves 5 photos at once, with their faces obscured', async () => {
+    await pickWidths(widthsOf(5));
+    await press('Blur all faces & save all');
+    await findText('5 of 5 photos saved.');
+    expect(rows()).toEqual(range(1, 6).map((number) => `Photo ${number}, Saved, 1 face`));
+    await expectSavedAndCovered(widthsOf(5));
+});
+
+test('of 20 photos, one that cannot be drawn fails alone, and none is saved bare', async () => {
+    const widths = widthsOf(20);
+    const drawCovers = drawing.default;
+    const spy = jest.spyOn(drawing, 'default').mockImplementation((canvas, source, ...rest) => {
+        if (source.width === widths[6]) {
+            throw new Error('Out of memory');
+        }
+        drawCovers(canvas, source, ...rest);
+    });
+    try {
+        await pickWidths(widths);
+        await press('Blur all faces & save all');
+        await findText('19 of 20 photos saved. 1 failed.');
+    } finally {
+        spy.mockRestore();
+    }
+    expect(rows().filter((name) => !name.includes('Saved'))).toEqual([
+        expect.stringMatching(/^Photo 7, Failed, Couldn't/),
+    ]);
+    await expectSavedAndCovered(widths.filter((width) => width !== widths[6]));
+});
+
+test("switching photo during the search keeps each photo's own faces", async () => {
+    const release = mlKit.hold();
+    await pickWidths(widthsOf(2));
+    await press(/^Photo 1/);
+    await showStage();
+    await until(() => expect(mlKit.passes).toHaveLength(1));
+    await press('Back');
+    await press(/^Photo 2/);
+    await findText(/Opening photo|Finding faces/);
+
+    // The held pass finds the first photo's face, and later passes the second's.
+    release();
+    mlKit.answer([RIGHT]);
+    await editorReady();
+    expect(faceNames()).toEqual(['Face 1 of 1, right']);
+    await press('Back');
+    await press(/^Photo 1/);
+    await editorReady();
+    expect(faceNames()).toEqual(['Face 1 of 1, left']);
+});
+
+test('one damaged record fails alone', async () => {
+    const widths = widthsOf(3);
+    await pickWidths(widths);
+    await rowsBecome(range(1, 4).map((number) => `Photo ${number}, Ready, 1 face`));
+    const key = keyOf((await storedPhotos())[0].id);
+    await AsyncStorage.setItem(key, (await AsyncStorage.getItem(key)).slice(0, 100));
+
+    await relaunch();
+    await press(/^Resume/);
+    await rowsBecome([
+        expect.stringMatching(/^Photo 1, Failed, .*damaged/),
+        'Photo 2, Ready, 1 face',
+        'Photo 3, Ready, 1 face',
+    ]);
+    await press('Blur all faces & save all');
+    await findText('2 of 3 photos saved. 1 failed.');
+    await expectSavedAndCovered(widths.slice(1));
+});

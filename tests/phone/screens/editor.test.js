@@ -1,0 +1,178 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+import { times } from 'lodash';
+import { mlKit } from '../doubles/faceDetection';
+import { device } from '../doubles/files';
+import {
+    button,
+    choose,
+    editorReady,
+    face,
+    faces,
+    findText,
+    launch,
+    open,
+    pick,
+    press,
+    regions,
+    relaunch,
+    save,
+    until,
+} from '../driver';
+import {
+    chequers,
+    LEFT,
+    perform,
+    RIGHT,
+    rowsBecome,
+    SIZE,
+    statesIn,
+    storedPhotos,
+    visibleFaces,
+} from './steps';
+
+async function openWith(boxes, size) {
+    mlKit.answer(boxes);
+    await open(await chequers(size));
+}
+
+beforeEach(launch);
+
+test('a failed search shows the toast, and Retry finds the faces', async () => {
+    mlKit.fail();
+    await open(await chequers());
+    await findText('No faces found — use Brush');
+    await findText('The search for faces failed.');
+    expect(faces()).toEqual([]);
+
+    mlKit.answer([LEFT, RIGHT]);
+    await press('Retry');
+    await findText('2 hidden · 0 visible');
+    expect(screen.queryByText('The search for faces failed.')).toBeNull();
+    expect(await statesIn(await save(), [LEFT, RIGHT])).toEqual(['covered', 'covered']);
+});
+
+test('1 face of 12 is shown, and after a relaunch still that one, with its undo stack', async () => {
+    const crowd = times(12, (index) => ({
+        x: 0.06 + 0.25 * (index % 4),
+        y: 0.08 + 0.33 * Math.floor(index / 4),
+        w: 0.12,
+        h: 0.16,
+    }));
+    const seventh = [expect.stringMatching(/^Face 7 of 12/)];
+    await openWith(crowd, { width: 480, height: 360 });
+    await perform(face(3));
+    await press('All on');
+    await perform(face(7));
+
+    mlKit.passes = [];
+    await relaunch();
+    await press('Resume 1 unfinished photo');
+    await editorReady();
+    expect(faces()).toHaveLength(12);
+    expect(visibleFaces()).toEqual(seventh);
+    expect(mlKit.passes).toEqual([]);
+
+    for (const visible of [[], [expect.stringMatching(/^Face 3 of 12/)], []]) {
+        await press('Undo');
+        expect(visibleFaces()).toEqual(visible);
+    }
+    expect(button('Undo')).toBeDisabled();
+    for (let step = 0; step < 3; step++) {
+        await press('Redo');
+    }
+    expect(await statesIn(await save(), crowd)).toEqual(
+        crowd.map((_, index) => (index === 6 ? 'bare' : 'covered')),
+    );
+});
+
+test('a failed storage write shows a toast, and the edit can still be saved', async () => {
+    await openWith([LEFT, RIGHT]);
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error('The disk is full'));
+    await perform(face(1));
+    await findText(/^Couldn't store your changes/);
+    expect(await statesIn(await save(), [LEFT, RIGHT])).toEqual(['bare', 'covered']);
+});
+
+describe('Back from an unsaved edit', () => {
+    async function leaveWith(answer) {
+        await perform(face(2));
+        await press('Back');
+        await choose(answer);
+    }
+
+    test('Keep editing stays in the Editor, with the edit', async () => {
+        await openWith([LEFT, RIGHT]);
+        await leaveWith('Keep editing');
+        expect(visibleFaces()).toEqual(['Face 2 of 2, right']);
+        expect(button('Undo')).toBeEnabled();
+    });
+
+    test('Save goes on to Export, with the edit', async () => {
+        await openWith([LEFT, RIGHT]);
+        await leaveWith('Save');
+        await press('Save to Photos');
+        await findText('Saved');
+        expect(await statesIn(device.saved[0].bytes, [LEFT, RIGHT])).toEqual(['covered', 'bare']);
+    });
+
+    test('Discard goes Home, and leaves nothing of a photo that was picked alone', async () => {
+        await openWith([LEFT, RIGHT]);
+        await leaveWith('Discard');
+        await until(() => button('Add photos'));
+        await until(() => expect(device.files()).toEqual([]));
+        expect(await storedPhotos()).toEqual([]);
+        expect(device.saved).toEqual([]);
+    });
+
+    test('Discard keeps a photo of the queue, with its faces hidden again', async () => {
+        const ready = ['Photo 1, Ready, 2 faces', 'Photo 2, Ready, 2 faces'];
+        mlKit.answer([LEFT, RIGHT]);
+        await pick(await chequers(), await chequers());
+        await rowsBecome(ready);
+        await press(/^Photo 1/);
+        await editorReady();
+        await leaveWith('Discard');
+        await rowsBecome(ready);
+        await press(/^Photo 1/);
+        await editorReady();
+        expect(screen.getByText('2 hidden · 0 visible')).toBeOnTheScreen();
+    });
+});
+
+test('screen-reader actions add, move, resize and delete a region', async () => {
+    const bounds = async () => (await storedPhotos())[0].edit.regions[0].bounds;
+    await openWith([]);
+    await press('Brush');
+    await press('Add region');
+    expect(regions()).toHaveLength(1);
+
+    for (const [action, signs] of [
+        ['Move left', [-1, 0, 0, 0]],
+        ['Move right', [1, 0, 0, 0]],
+        ['Move up', [0, -1, 0, 0]],
+        ['Move down', [0, 1, 0, 0]],
+        ['Wider', [0, 0, 1, 0]],
+        ['Narrower', [0, 0, -1, 0]],
+        ['Taller', [0, 0, 0, 1]],
+        ['Shorter', [0, 0, 0, -1]],
+    ]) {
+        const before = await bounds();
+        await perform(regions()[0], action);
+        const after = await bounds();
+        const changes = [...'xywh'].map(
+            (key) => Math.sign(Math.trunc(after[key] - before[key])) || 0,
+        );
+        expect([action, changes]).toEqual([action, signs]);
+    }
+
+    const { x, y, w, h } = await bounds();
+    const box = { x: x / SIZE.width, y: y / SIZE.height, w: w / SIZE.width, h: h / SIZE.height };
+    expect(await statesIn(await save(), [box, LEFT])).toEqual(['covered', 'bare']);
+
+    await press('Back');
+    await until(() => expect(regions()).toHaveLength(1));
+    await perform(regions()[0], 'Delete');
+    expect(regions()).toEqual([]);
+    expect(await statesIn(await save(), [box])).toEqual(['bare']);
+});
