@@ -50,7 +50,10 @@ export default function useLeaveGuard(photo, onSave) {
             leave(action);
         } else if (answer === 'Save') {
             await queue.until(photo.id, isPrepared);
-            onSave();
+            // The user may have left while the search went on.
+            if (navigation.isFocused()) {
+                onSave();
+            }
         }
     });
 }

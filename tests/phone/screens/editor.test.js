@@ -12,11 +12,13 @@ import {
     findText,
     launch,
     open,
+    pause,
     pick,
     press,
     regions,
     relaunch,
     save,
+    showStage,
     until,
 } from '../driver';
 import {
@@ -123,6 +125,23 @@ describe('Back from an unsaved edit', () => {
         await until(() => expect(device.files()).toEqual([]));
         expect(await storedPhotos()).toEqual([]);
         expect(device.saved).toEqual([]);
+    });
+
+    test('Save during the search, then Discard, opens no Export afterwards', async () => {
+        mlKit.answer([LEFT]);
+        const release = mlKit.hold();
+        await pick(await chequers());
+        await showStage();
+        await press('Brush');
+        await press('Add region');
+        for (const answer of ['Save', 'Discard']) {
+            await press('Back');
+            await choose(answer);
+        }
+        release();
+        await pause(300);
+        expect(screen.queryByText('Export')).toBeNull();
+        expect(button('Add photos')).toBeOnTheScreen();
     });
 
     test('Discard keeps a photo of the queue, with its faces hidden again', async () => {
