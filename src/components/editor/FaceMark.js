@@ -12,6 +12,10 @@ import placed from './placed';
 // Narrower than this on screen, a face gets a thin line and a badge without its number.
 const ROOMY = 30;
 
+// Narrower than this, a hidden face has no badge: in a crowd it could lie over a missed face, which
+// would then look hidden.
+const TINY = 18;
+
 // A face's outline and switch: a solid ellipse when hidden, a dashed box when visible.
 function FaceMark({
     face,
@@ -59,11 +63,14 @@ function FaceMark({
                     { borderWidth: line },
                 ]}
             />
-            <FaceBadge
-                face={face}
-                isCompact={isCompact}
-                style={[styles.badge, { top: inner.y + inner.h - (isCompact ? 1 : 4) }]}
-            />
+            <View style={[placed(inner), styles.core]} />
+            {(!face.enabled || box.w >= TINY) && (
+                <FaceBadge
+                    face={face}
+                    isCompact={isCompact}
+                    style={[styles.badge, { top: inner.y + inner.h - (isCompact ? 1 : 4) }]}
+                />
+            )}
         </View>
     );
 }
@@ -72,8 +79,9 @@ export default memo(FaceMark);
 
 const styles = StyleSheet.create({
     target: { alignItems: 'center', pointerEvents: 'box-none' },
-    ellipse: { borderRadius: '50%' },
-    box: { borderRadius: 2 },
+    core: { borderRadius: '50%' },
+    ellipse: { borderRadius: '50%', pointerEvents: 'none' },
+    box: { borderRadius: 2, pointerEvents: 'none' },
     halo: { borderWidth: 4, borderColor: palette.raspberry },
     dark: { borderColor: palette.charcoal },
     solid: { borderColor: palette.white },

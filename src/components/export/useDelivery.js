@@ -3,7 +3,7 @@ import { useApp } from '../../state/AppContext';
 import { messageOf } from '../../utilities/UserError';
 import usePaywall from '../plan/usePaywall';
 
-// Long enough for the spinner to be on screen before the export takes the JavaScript thread.
+// Long enough for the spinner to be on screen before drawing takes the JavaScript thread.
 const twoFrames = () =>
     new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
 
