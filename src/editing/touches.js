@@ -3,7 +3,7 @@ import { regionCover } from './covers';
 import { boundsOf, distance } from './geometry';
 import { gripAt } from './hitTest';
 import { MIN_SIDE, placeOnPhoto, reshape } from './regions';
-import { inkBounds, smoothLine } from './strokes';
+import { extendTrail, inkOf, startTrail } from './trail';
 import { moveView, pinchView, toPhoto } from './viewport';
 
 // Turns raw fingers into pans, pinches, taps and drafts. Each function takes the state
@@ -18,6 +18,9 @@ export const IDLE = { phase: 'idle' };
 // A finger that strays less than this many points is tapping.
 const TAP_SLOP = 6;
 
+// A stroke's line may stray from the finger by this many points, which hides a screen's jitter.
+const STROKE_SLACK = 0.4;
+
 export function inkWidth(brushWidth, view) {
     return Math.max(MIN_SIDE, brushWidth / view.scale);
 }
@@ -29,7 +32,7 @@ function startPinch(view, fingers) {
 // `fingers` is always every finger that is still down, as { id, x, y }.
 export function fingerDown({ view, touch }, fingers) {
     if (fingers.length === 1) {
-        return { view, touch: { phase: 'pressed', start: fingers[0], from: view, samples: [] } };
+        return { view, touch: { phase: 'pressed', start: fingers[0], from: view } };
     }
     const outcome = touch.phase === 'shaping' ? { type: 'settle', view } : undefined;
     return { view, touch: startPinch(view, fingers), outcome };
@@ -45,12 +48,13 @@ function draw(touch, finger, { tool, brushWidth, style, stage }) {
         );
         return { ...touch, phase: 'drawing', loupe, draft: region && regionCover(region, style) };
     }
-    const strokeWidth = inkWidth(brushWidth, touch.from);
-    const samples = [...touch.samples, loupe];
-    const line = smoothLine([start, ...samples], strokeWidth);
-    const bounds = inkBounds(line, strokeWidth);
-    const draft = { shape: 'stroke', bounds, line, strokeWidth, style };
-    return { ...touch, phase: 'drawing', samples, loupe, draft };
+    const trail = extendTrail(
+        touch.trail ??
+            startTrail(start, inkWidth(brushWidth, touch.from), STROKE_SLACK / touch.from.scale),
+        loupe,
+    );
+    const draft = { shape: 'stroke', ...inkOf(trail), style };
+    return { ...touch, phase: 'drawing', trail, loupe, draft };
 }
 
 function shape(touch, finger, { stage, style }) {

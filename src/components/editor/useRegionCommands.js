@@ -5,7 +5,6 @@ import { distanceToRect, rectAround, rectOf } from '../../editing/geometry';
 import { regionAt } from '../../editing/hitTest';
 import { MIN_SIDE, placeOnPhoto, reshape } from '../../editing/regions';
 import { strokeAlong } from '../../editing/strokes';
-import thinStroke from '../../editing/thinStroke';
 import { inkWidth } from '../../editing/touches';
 import { stageCentre, toPhoto } from '../../editing/viewport';
 import { nameOf, placeOf } from '../../editing/wording';
@@ -75,7 +74,7 @@ export default function useRegionCommands({
         remove,
 
         addDraft: ({ bounds, line, strokeWidth }) => {
-            add(line ? thinStroke(line, strokeWidth) : { kind: 'rect', bounds });
+            add(line ? strokeAlong(line, strokeWidth) : { kind: 'rect', bounds });
             select(null);
         },
 
