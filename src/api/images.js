@@ -4,6 +4,8 @@ import { FlipType, ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import files from './files';
 import graphics from './graphics';
 import skiaCodec from './images/skiaCodec';
+import { scoped } from './skia';
+import skiaPen from './skiaPen';
 
 const DETAIL_QUALITY = 0.95;
 
@@ -113,25 +115,22 @@ export default {
         return skiaCodec.decode(await bytesOfCopy(files.uri(name), options));
     },
 
-    // Decodes a JPEG or PNG, calls `paint(canvas, image)` with the picture on the canvas, and encodes
-    // the result. `paint` may read and change only the rectangles of `options.areas`.
+    // Decodes a JPEG or PNG, awaits `paint(pen)` with a pen on the picture, and encodes the result.
     async repaint(name, { paint, ...options }) {
         const image = await skiaCodec.decode(await files.read(name));
-        let surface;
-        try {
-            try {
-                surface = graphics.makeSurface(image.width(), image.height());
-                if (!surface) {
-                    throw new Error('There is no memory for the surface');
-                }
-                surface.getCanvas().drawImage(image, 0, 0);
-                paint(surface.getCanvas(), image);
-            } finally {
-                image.dispose();
+        const surface = scoped((own) => {
+            const made = graphics.makeSurface(own(image).width(), image.height());
+            if (!made) {
+                throw new Error('There is no memory for the surface');
             }
+            made.getCanvas().drawImage(image, 0, 0);
+            return made;
+        });
+        try {
+            await paint(skiaPen(surface.getCanvas()));
             return await skiaCodec.encode(surface, options);
         } finally {
-            surface?.dispose();
+            surface.dispose();
         }
     },
 };

@@ -1,9 +1,10 @@
 // The browser's own codecs, in a worker: they are twice as fast as Skia's WebAssembly build.
-import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
-import { transfer } from 'comlink';
+import { AlphaType, Skia } from '@shopify/react-native-skia';
+import { proxy, transfer } from 'comlink';
+import memoize from 'lodash/memoize';
 import files from './files';
-import paintPatches from './images/paintPatches';
 import startWorker from './images/startWorker';
+import { pixelFormat, sizeOf } from './skia';
 
 const HEIC_LANES = Math.min(4, navigator.hardwareConcurrency);
 
@@ -34,12 +35,27 @@ async function decodeHeic(blob, reduceTo) {
 }
 
 function toSkia({ pixels, width, height }) {
-    const format = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
+    const format = pixelFormat({ width, height });
     const image = Skia.Image.MakeImage(format, Skia.Data.fromBytes(pixels), width * 4);
     if (!image) {
         throw new Error('There is no memory for the image');
     }
     return image;
+}
+
+function fromSkia(image) {
+    const format = { ...pixelFormat(sizeOf(image)), alphaType: AlphaType.Unpremul };
+    return new ImageData(new Uint8ClampedArray(image.readPixels(0, 0, format)), format.width);
+}
+
+// What `paint` asks of a pen, in a form that a worker can be sent.
+async function record(paint) {
+    const fills = [];
+    const pixelsOf = memoize(fromSkia);
+    await paint((outline, ink) =>
+        fills.push([outline, { ...ink, image: ink.image && pixelsOf(ink.image) }]),
+    );
+    return fills;
 }
 
 export default {
@@ -67,15 +83,17 @@ export default {
         return toSkia(await call('decode', await files.blob(name), rect, size));
     },
 
-    // The picture stays in the worker. Only the areas to be painted come here and go back.
-    async repaint(name, { areas, paint, ...options }) {
-        const { key, patches, ...size } = await call('cutPatches', await files.blob(name), areas);
-        try {
-            paintPatches(size, patches, paint);
-            const buffers = patches.map(({ pixels }) => pixels.buffer);
-            return await call('encodePatched', key, transfer(patches, buffers), options);
-        } finally {
-            call('close', key).catch(() => {});
-        }
+    // The picture stays in the worker, which decodes it while the painting is recorded here.
+    async repaint(name, { paint, ...options }) {
+        const blob = await files.blob(name);
+        const recording = record(paint);
+        const repainting = call(
+            'repaint',
+            blob,
+            proxy(() => recording),
+            options,
+        );
+        const [, bytes] = await Promise.all([recording, repainting]);
+        return bytes;
     },
 };

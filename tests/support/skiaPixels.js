@@ -1,7 +1,9 @@
 import { Skia } from '@shopify/react-native-skia';
+import { pixelFormat, scoped, sizeOf } from '../../src/api/skia';
+import skiaPen from '../../src/api/skiaPen';
 import { rectOf } from '../../src/editing/geometry';
 import drawCovers from '../../src/photo/drawing/drawCovers';
-import { drawWhole, paintImage, pixelFormat, scoped, sizeOf } from '../../src/photo/drawing/skia';
+import { drawWhole, paintImage } from '../../src/photo/drawing/pictures';
 
 // An image whose pixel at (x, y) is `colourAt(x, y)`: premultiplied [r, g, b], with an optional alpha.
 export function imageOf(size, colourAt) {
@@ -29,7 +31,7 @@ export function covered(image, covers) {
     const size = sizeOf(image);
     const draw = (canvas) => {
         drawWhole(canvas, image, rectOf(size));
-        drawCovers(canvas, { ...size, images: [image] }, covers);
+        drawCovers(skiaPen(canvas), { ...size, image }, covers);
     };
     return scoped((own) => pixelsOf(own(paintImage(size, draw))));
 }

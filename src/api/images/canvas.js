@@ -7,16 +7,12 @@ export function makeContext({ width, height }) {
     return context;
 }
 
-// Frees the pixels at once, where the garbage collector would take its time.
-export function release(context) {
-    context.canvas.width = 0;
-}
-
 export async function withContext(size, work) {
     const context = makeContext(size);
     try {
         return await work(context);
     } finally {
-        release(context);
+        // Frees the pixels at once, where the garbage collector would take its time.
+        context.canvas.width = 0;
     }
 }

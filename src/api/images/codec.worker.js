@@ -1,27 +1,23 @@
 // Decodes, scales and encodes with the browser's codecs. Every canvas is sRGB.
 import { expose, transfer } from 'comlink';
-import { makeContext, release, withContext } from './canvas';
+import { withContext } from './canvas';
+import canvasPen from './canvasPen';
 
 const opened = new Map();
 let lastKey = 0;
 
 // A canvas hands over straight alpha, and Skia works in premultiplied.
-function scaleColours(pixels, factorFor) {
-    const rounded = new Uint8ClampedArray(pixels.buffer);
-    for (let at = 0; at < rounded.length; at += 4) {
-        const alpha = rounded[at + 3];
-        if (alpha < 255) {
-            const factor = factorFor(alpha);
-            rounded[at] *= factor;
-            rounded[at + 1] *= factor;
-            rounded[at + 2] *= factor;
+function premultiply(pixels) {
+    for (let at = 0; at < pixels.length; at += 4) {
+        if (pixels[at + 3] < 255) {
+            const factor = pixels[at + 3] / 255;
+            pixels[at] *= factor;
+            pixels[at + 1] *= factor;
+            pixels[at + 2] *= factor;
         }
     }
-    return rounded;
+    return pixels;
 }
-
-const premultiply = (pixels) => scaleColours(pixels, (alpha) => alpha / 255);
-const unpremultiply = (pixels) => scaleColours(pixels, (alpha) => alpha && 255 / alpha);
 
 function withDrawn(bitmap, rect, size, work) {
     const { x, y, w, h } = rect ?? { x: 0, y: 0, w: bitmap.width, h: bitmap.height };
@@ -97,29 +93,15 @@ expose({
         }
     },
 
-    async cutPatches(blob, areas) {
+    async repaint(blob, getFills, options) {
         const bitmap = await createImageBitmap(blob);
-        const { width, height } = bitmap;
-        const context = makeContext(bitmap);
-        context.globalCompositeOperation = 'copy';
-        context.drawImage(bitmap, 0, 0);
-        const patches = areas.map((area) => ({
-            ...area,
-            pixels: premultiply(context.getImageData(area.x, area.y, area.w, area.h).data),
-        }));
-        bitmap.close();
-        opened.set(++lastKey, { context, close: () => release(context) });
-        return transfer(
-            { key: lastKey, width, height, patches },
-            patches.map(({ pixels }) => pixels.buffer),
-        );
-    },
-
-    encodePatched(key, patches, options) {
-        const { context } = opened.get(key);
-        for (const { x, y, w, h, pixels } of patches) {
-            context.putImageData(new ImageData(unpremultiply(pixels), w, h), x, y);
-        }
-        return bytesOf(context, options);
+        return withDrawn(bitmap, null, bitmap, async (context) => {
+            bitmap.close();
+            // A canvas puts off its drawing, which would then wait for the fills.
+            context.getImageData(0, 0, 1, 1);
+            const pen = canvasPen(context);
+            (await getFills()).forEach((fill) => pen(...fill));
+            return bytesOf(context, options);
+        });
     },
 });

@@ -1,7 +1,8 @@
 // Skia's codecs are synchronous, so on a phone they run on a thread of their own.
-import { AlphaType, ColorType, ImageFormat, Skia } from '@shopify/react-native-skia';
+import { ImageFormat, Skia } from '@shopify/react-native-skia';
 import once from 'lodash/once';
 import { createWorkletRuntime, runOnRuntimeAsync } from 'react-native-worklets';
+import { pixelFormat, sizeOf } from '../skia';
 
 const runtime = once(() => createWorkletRuntime({ name: 'codec' }));
 
@@ -15,14 +16,14 @@ async function run(worklet, ...values) {
 }
 
 // Data.fromBytes takes an array's whole buffer, so `bytes` must not be a view of a larger one.
-async function withEncoded(bytes, worklet, ...values) {
+async function withEncoded(bytes, worklet) {
     const data = Skia.Data.fromBytes(bytes);
     const image = Skia.Image.MakeImageFromEncoded(data);
     try {
         if (!image) {
             throw new Error('Skia does not know this format');
         }
-        return await run(worklet, image, ...values);
+        return await run(worklet, image);
     } finally {
         image?.dispose();
         data.dispose();
@@ -34,13 +35,9 @@ function toRaster(image) {
     return image.makeNonTextureImage();
 }
 
-function findTransparency(image, format) {
+function findTransparency(image) {
     'worklet';
-    const pixels = image.readPixels(0, 0, {
-        ...format,
-        width: image.width(),
-        height: image.height(),
-    });
+    const pixels = image.readPixels(0, 0, pixelFormat(sizeOf(image)));
     for (let at = 3; at < pixels.length; at += 4) {
         if (pixels[at] < 255) {
             return true;
@@ -62,11 +59,7 @@ function toBytes(surface, format, quality) {
 export default {
     decode: (bytes) => withEncoded(bytes, toRaster),
 
-    hasTransparency: (bytes) =>
-        withEncoded(bytes, findTransparency, {
-            colorType: ColorType.RGBA_8888,
-            alphaType: AlphaType.Premul,
-        }),
+    hasTransparency: (bytes) => withEncoded(bytes, findTransparency),
 
     encode(surface, { mimeType, quality }) {
         const format = mimeType === 'image/png' ? ImageFormat.PNG : ImageFormat.JPEG;

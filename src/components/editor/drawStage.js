@@ -1,11 +1,14 @@
 'worklet';
 import { ClipOp, PaintStyle, Skia } from '@shopify/react-native-skia';
+import { colourPaint, scoped, skRect } from '../../api/skia';
+import skiaPen, { ERASER } from '../../api/skiaPen';
 import { strengthOf } from '../../editing/covers';
-import { distance, rectAround, rectOf } from '../../editing/geometry';
+import { distance, overlaps, rectAround, rectOf } from '../../editing/geometry';
 import { handleFrame } from '../../editing/hitTest';
 import { rectToScreen, toScreen } from '../../editing/viewport';
-import drawCovers, { reachOf } from '../../photo/drawing/drawCovers';
-import { colourPaint, drawWhole, scoped, skRect } from '../../photo/drawing/skia';
+import { drawCover } from '../../photo/drawing/drawCovers';
+import outlineOf, { reachOf } from '../../photo/drawing/outlineOf';
+import { drawWhole } from '../../photo/drawing/pictures';
 import { palette } from '../../styles/theme';
 
 const LOUPE_RADIUS = 52;
@@ -27,7 +30,29 @@ function outlined(width, draw) {
     });
 }
 
-// The layers, and over them the cover under the finger with the stronger ones that stay above it.
+// The stronger covers stay above the draft. The layers have them already, so they are cut out of it.
+function drawDraft(canvas, source, covers, draft) {
+    const pen = skiaPen(canvas);
+    const reach = reachOf(draft);
+    const strength = strengthOf(draft, source);
+    const above = covers.filter(
+        (cover) =>
+            cover.id !== draft.id &&
+            overlaps(cover.bounds, reach) &&
+            strengthOf(cover, source) > strength,
+    );
+    // A phone's saveLayer reads a plain rectangle after freeing it, so the clip bounds the layer.
+    const depth = canvas.save();
+    if (above.length) {
+        canvas.clipRect(skRect(reach), ClipOp.Intersect, false);
+        canvas.saveLayer();
+    }
+    drawCover(pen, source, draft, above);
+    above.forEach((cover) => pen(outlineOf(cover), ERASER));
+    canvas.restoreToCount(depth);
+}
+
+// The layers, and over them the cover under the finger.
 function drawPhoto(canvas, { source, covers, whole, detail }, draft, view) {
     canvas.save();
     canvas.translate(view.x, view.y);
@@ -41,11 +66,7 @@ function drawPhoto(canvas, { source, covers, whole, detail }, draft, view) {
     drawWhole(canvas, whole.image, whole.rect);
     canvas.restore();
     if (draft) {
-        const strength = strengthOf(draft, source);
-        const above = covers.filter(
-            (cover) => cover.id !== draft.id && strengthOf(cover, source) > strength,
-        );
-        drawCovers(canvas, source, [draft, ...above], reachOf(draft));
+        drawDraft(canvas, source, covers, draft);
     }
     canvas.restore();
 }

@@ -2,15 +2,15 @@ import { useEffect, useState } from 'react';
 import { scheduleOnUI } from 'react-native-worklets';
 import loadSource from '../../photo/drawing/loadSource';
 
-// The UI thread may be drawing from these, so it is the one to dispose of them.
-function release({ images }) {
+// The UI thread may be drawing from this, so it is the one to dispose of it.
+function release({ image }) {
     scheduleOnUI(() => {
         'worklet';
-        images.forEach((image) => image.dispose());
+        image.dispose();
     });
 }
 
-// The photo's screen copies for as long as the Editor is open, as { source } or { error }.
+// The photo's screen copy for as long as the Editor is open, as { source } or { error }.
 export default function useSource({ preview, width, height }) {
     const [result, setResult] = useState({});
 

@@ -3,10 +3,6 @@ import { useApp } from '../../state/AppContext';
 import { messageOf } from '../../utilities/UserError';
 import usePaywall from '../plan/usePaywall';
 
-// Long enough for the spinner to be on screen before drawing takes the JavaScript thread.
-const twoFrames = () =>
-    new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
-
 // Saves or shares one photo, by way of the Paywall when needed. `state` is { way, phase, message },
 // where way is 'save' or 'share', and phase is asking, working, done, blocked, denied or failed.
 export default function useDelivery(id, stripMetadata, onDone) {
@@ -21,10 +17,7 @@ export default function useDelivery(id, stripMetadata, onDone) {
         }
         isBusy.current = true;
         setState({ way, phase: 'asking' });
-        const onStart = () => {
-            setState({ way, phase: 'working' });
-            return twoFrames();
-        };
+        const onStart = () => setState({ way, phase: 'working' });
         const attempt = () => saver[way](id, { stripMetadata, onStart });
         try {
             let phase = await attempt();

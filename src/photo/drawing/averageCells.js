@@ -1,11 +1,19 @@
 'worklet';
-import { AlphaType, BlendMode, Skia } from '@shopify/react-native-skia';
-import { centreOf, rectAround } from '../../editing/geometry';
-import fillShape from './fillShape';
-import { drawPart, frameOn, paintImage, pixelFormat, resized, scoped } from './skia';
+import { AlphaType, Skia } from '@shopify/react-native-skia';
+import { pixelFormat, scoped } from '../../api/skia';
+import skiaPen, { ERASER } from '../../api/skiaPen';
+import { centreOf, clamp, rectAround, rectOf } from '../../editing/geometry';
+import outlineOf from './outlineOf';
+import { drawSource, drawWhole, frameOn, paintImage } from './pictures';
 
-// The smallest copy of the photo is used in which a cell is still this many pixels wide.
-const LEAST_PIXELS_A_CELL = 8;
+// Summing is slow without a JIT, so Skia halves the samples until there are at most this many.
+const MOST_SUMMED = 4096;
+
+// A grid of many cells takes fewer samples of each, to stay near this many.
+const MOST_SAMPLES = 65536;
+
+// Scaling spreads a pixel by up to this many samples, so a mask is that much wider than its cover.
+const SPREAD = 2.5;
 
 // A cell with less than this share of its pixels to go on takes the whole region's colour.
 const LEAST_WEIGHT = 0.05;
@@ -19,13 +27,6 @@ export function gridOver(crop, cell) {
     const span = (cells, side) => (cells === 1 ? side : cells * cell);
     const area = rectAround(centreOf(crop), span(width, crop.w), span(height, crop.h));
     return { width, height, cell, crop, area };
-}
-
-// Bilinear sampling reads every pixel only down to half size. So a cell `pixels` wide is first drawn
-// at `last` × 2^halvings pixels, just over half of that, and then halved. The rest is summed.
-function shrinkPlan(pixels, finest) {
-    const halvings = Math.max(0, Math.floor(Math.log2(pixels / 2 / finest)));
-    return { halvings, last: Math.ceil(pixels / 2 / 2 ** halvings) };
 }
 
 // Each cell's mean colour, opaque. Pixels count by their alpha, so what is transparent, off the
@@ -56,43 +57,36 @@ function sumCells(pixels, grid, across, down) {
 }
 
 // An image with one pixel for each cell of the grid. What lies under the `masks` covers is left out.
-export default function averageCells(source, grid, masks) {
+// A cell is sampled up to `finest` times along a side.
+export default function averageCells(source, grid, masks, finest) {
     const { crop, area } = grid;
-    const sharpEnough = source.images.filter(
-        (copy) => (grid.cell * copy.width()) / source.width >= LEAST_PIXELS_A_CELL,
-    );
-    const image = sharpEnough[sharpEnough.length - 1] ?? source.images[0];
-    const scaleX = image.width() / source.width;
-    const scaleY = image.height() / source.height;
+    const cells = grid.width * grid.height;
+    const pixel = source.width / source.image.width();
 
-    // Summing is slow without a JIT, so Skia takes a large grid nearly all the way.
-    const finest = grid.width * grid.height > 400 ? 1 : 4;
-    const across = shrinkPlan((area.w / grid.width) * scaleX, finest);
-    const down = shrinkPlan((area.h / grid.height) * scaleY, finest);
-    const sizeAfter = (step) => ({
-        width: grid.width * across.last * 2 ** Math.max(0, across.halvings - step),
-        height: grid.height * down.last * 2 ** Math.max(0, down.halvings - step),
-    });
-    const steps = Math.max(across.halvings, down.halvings);
+    // A power of two along each side of a cell, and each the mean of at least a pixel or so.
+    const limit = clamp(2 ** Math.floor(Math.log2(MOST_SAMPLES / cells) / 2), 4, finest);
+    const samplesAlong = (side) => clamp(2 ** Math.ceil(Math.log2(side / pixel / 2)), 1, limit);
+    let across = samplesAlong(area.w / grid.width);
+    let down = samplesAlong(area.h / grid.height);
+    let size = { width: grid.width * across, height: grid.height * down };
+    const margin = SPREAD * Math.max(pixel, area.w / size.width, area.h / size.height);
 
     return scoped((own) => {
-        let shrunk = own(
-            paintImage(sizeAfter(0), (canvas) => {
-                frameOn(canvas, area, sizeAfter(0));
-                const { x, y, w, h } = crop;
-                const part = { x: x * scaleX, y: y * scaleY, w: w * scaleX, h: h * scaleY };
-                drawPart(canvas, image, part, crop);
-                const eraser = own(Skia.Paint());
-                eraser.setAntiAlias(false);
-                eraser.setBlendMode(BlendMode.Clear);
-                masks.forEach((mask) => fillShape(canvas, mask, eraser, 2 / scaleX));
+        let samples = own(
+            paintImage(size, (canvas) => {
+                frameOn(canvas, area, size);
+                drawSource(canvas, source, crop);
+                masks.forEach((mask) => skiaPen(canvas)(outlineOf(mask, margin), ERASER));
             }),
         );
-        for (let step = 1; step <= steps; step++) {
-            shrunk = own(resized(shrunk, sizeAfter(step)));
+        while (across * down > 1 && cells * across * down > MOST_SUMMED) {
+            across = Math.ceil(across / 2);
+            down = Math.ceil(down / 2);
+            size = { width: grid.width * across, height: grid.height * down };
+            samples = own(paintImage(size, (canvas) => drawWhole(canvas, samples, rectOf(size))));
         }
-        const pixels = shrunk.readPixels(0, 0, pixelFormat(sizeAfter(steps)));
-        const data = own(Skia.Data.fromBytes(sumCells(pixels, grid, across.last, down.last)));
+        const pixels = samples.readPixels(0, 0, pixelFormat(size));
+        const data = own(Skia.Data.fromBytes(sumCells(pixels, grid, across, down)));
         const format = { ...pixelFormat(grid), alphaType: AlphaType.Opaque };
         return Skia.Image.MakeImage(format, data, grid.width * 4);
     });

@@ -1,9 +1,12 @@
 import { ClipOp, Skia } from '@shopify/react-native-skia';
 import { isEqual, keyBy } from 'lodash';
 import graphics from '../../api/graphics';
+import { sizeOf, skRect } from '../../api/skia';
+import skiaPen from '../../api/skiaPen';
 import { inflate, intersect, overlaps, rectOf, roundOut, union } from '../../editing/geometry';
-import drawCovers, { reachOf } from './drawCovers';
-import { BACKDROP, drawWhole, frameOn, sizeOf, skRect } from './skia';
+import drawCovers from './drawCovers';
+import { reachOf } from './outlineOf';
+import { BACKDROP, drawWhole, frameOn } from './pictures';
 
 // The covers that differ between two lists, in both their old and new forms.
 function changedCovers(before, after) {
@@ -72,7 +75,7 @@ export default function createLayer(source, image, rect) {
                 canvas.drawColor(Skia.Color(BACKDROP));
                 drawWhole(canvas, image, rectOf(size));
                 frameOn(canvas, rect, size);
-                drawCovers(canvas, source, covers, area);
+                drawCovers(skiaPen(canvas), source, covers, area);
             } finally {
                 canvas.restore();
             }

@@ -3,7 +3,7 @@ import { intersect, inflate, rectOf, roundOut } from '../../editing/geometry';
 import { visibleRect } from '../../editing/viewport';
 import { loadDetail } from '../files/loadImage';
 import createLayer from './createLayer';
-import { copyFor } from './loadSource';
+import { paintPart } from './renderPicture';
 
 // A layer is sharp enough until the screen wants this much more from it.
 const SHARPNESS_SLACK = 1.15;
@@ -14,7 +14,9 @@ const DETAIL_MARGIN = 0.15;
 // The Editor's picture: a screen-sized layer of the whole photo and, when zoomed in, a sharp layer of
 // the part in view. `show` is given what changed of { source, covers, whole, detail }, and owns the pictures.
 export default function createScene(photo, source, fitScale, show) {
-    const base = copyFor(source, fitScale);
+    // Copying the source as it is takes less time than shrinking it a little.
+    const isNearlyWhole = 2 * fitScale * source.width > source.image.width();
+    const base = paintPart(source, [], rectOf(source), isNearlyWhole ? 1 : fitScale);
     const whole = createLayer(source, base, rectOf(source));
     let detail = null;
     let covers = [];
@@ -82,6 +84,7 @@ export default function createScene(photo, source, fitScale, show) {
         dispose() {
             isClosed = true;
             whole.dispose();
+            base.dispose();
             dropDetail();
         },
     };

@@ -1,12 +1,10 @@
 'worklet';
-import { FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
+import { Skia } from '@shopify/react-native-skia';
 import EMOJI from '../../../assets/emoji/emoji.json';
-import { centreOf, distance, rectAround, rectOf } from '../../editing/geometry';
-import fillShape from './fillShape';
-import { colourPaint, scoped, sizeOf, skRect } from './skia';
+import { centreOf, distance, rectAround } from '../../editing/geometry';
+import outlineOf from './outlineOf';
 
 const FILL = '#FFE9A8';
-const MOST_STRETCH = 1.4;
 
 // Decoded once on each thread that draws. A worklet cannot change its module's variables.
 function emojiImage(emoji) {
@@ -34,30 +32,21 @@ function spotsAlong(line, gap) {
     return spots;
 }
 
-// Where the emoji go: a trail along a stroke, one in the middle of a box, and on a face one that is
-// stretched a little to fill the ellipse.
-function placesOn({ shape, bounds, line, strokeWidth }) {
-    if (shape === 'stroke') {
-        return spotsAlong(line, strokeWidth).map((spot) =>
-            rectAround(spot, strokeWidth, strokeWidth),
-        );
-    }
-    const longest = Math.min(bounds.w, bounds.h) * (shape === 'ellipse' ? MOST_STRETCH : 1);
-    return [rectAround(centreOf(bounds), Math.min(bounds.w, longest), Math.min(bounds.h, longest))];
-}
-
-// An opaque fill over the whole region, with the emoji on top.
-export default function drawEmoji(canvas, cover) {
+// An opaque fill over the whole region, with emoji on top: a trail along a stroke, one in the middle
+// of a box, and on a face one that fills the ellipse and is cut by it.
+export default function drawEmoji(pen, cover) {
+    const { shape, bounds, line, strokeWidth } = cover;
     const image = emojiImage(cover.style.emoji);
-    const whole = skRect(rectOf(sizeOf(image)));
-    scoped((own) => fillShape(canvas, cover, own(colourPaint(FILL)), 0));
-    for (const place of placesOn(cover)) {
-        canvas.drawImageRectOptions(
-            image,
-            whole,
-            skRect(place),
-            FilterMode.Linear,
-            MipmapMode.Nearest,
-        );
+    const stamp = (centre, side, outline) => {
+        const area = rectAround(centre, side, side);
+        pen(outline ?? { rect: area }, { image, area, isSmooth: true });
+    };
+    pen(outlineOf(cover), { colour: FILL });
+    if (shape === 'stroke') {
+        spotsAlong(line, strokeWidth).forEach((spot) => stamp(spot, strokeWidth));
+    } else if (shape === 'rect') {
+        stamp(centreOf(bounds), Math.min(bounds.w, bounds.h));
+    } else {
+        stamp(centreOf(bounds), Math.max(bounds.w, bounds.h), outlineOf(cover));
     }
 }

@@ -1,8 +1,9 @@
+import { imageDimensionsFromData } from 'image-dimensions';
 import { customAlphabet } from 'nanoid/non-secure';
 import files from '../../api/files';
 import images from '../../api/images';
 import drawCovers from '../drawing/drawCovers';
-import coveredAreas from './coveredAreas';
+import { withSource } from '../drawing/loadSource';
 import { requireFile } from './failures';
 import { layoutOf } from './formats';
 import { extensionOf } from './places';
@@ -12,19 +13,18 @@ const QUALITY = 0.92;
 // A name tells nothing of the original, the time, or that anything was hidden.
 const randomName = customAlphabet('0123456789abcdefghijklmnopqrstuvwxyz', 10);
 
-function encodeCovered({ sourceUri, width, height, mimeType }, covers) {
-    return images.repaint(sourceUri, {
-        areas: coveredAreas({ width, height }, covers),
-        mimeType,
+async function encodeCovered(photo, covers) {
+    const encoded = await images.repaint(photo.sourceUri, {
+        mimeType: photo.mimeType,
         quality: QUALITY,
-        paint(canvas, image) {
-            // Covers were placed on a picture of this size. On any other they would miss.
-            if (image.width() !== width || image.height() !== height) {
-                throw new Error('The working copy has changed size');
-            }
-            drawCovers(canvas, { width, height, images: [image] }, covers);
-        },
+        paint: (pen) => withSource(photo, (source) => drawCovers(pen, source, covers)),
     });
+    // Covers were placed on a picture of this size. On any other they would miss.
+    const { width, height } = imageDimensionsFromData(encoded);
+    if (width !== photo.width || height !== photo.height) {
+        throw new Error('The working copy has changed size');
+    }
+    return encoded;
 }
 
 async function colourPartsOf({ sourceUri }) {

@@ -75,14 +75,11 @@ async function makeCopies(id, facts, picture) {
         await picture.save(name, options);
         return name;
     };
-    const previewName = await save('preview', {
-        size: small,
-        mimeType: transparent ? PNG : JPEG,
-        quality: PREVIEW_QUALITY,
-    });
+    // A PNG's preview is lossless too, since covers take their colours from it.
+    const mimeType = transparent || facts.format === 'png' ? PNG : JPEG;
+    const previewName = await save('preview', { size: small, mimeType, quality: PREVIEW_QUALITY });
 
     // Most JPEG and PNG files serve as their own working copy, so only the export encodes them.
-    const mimeType = transparent || facts.format === 'png' ? PNG : JPEG;
     const downscaled = isOversized(facts.size ?? picture);
     const servesAsIs = ['jpeg', 'png'].includes(facts.format) && !downscaled && !facts.turn;
     const sourceUri = servesAsIs

@@ -31,19 +31,19 @@ export default function createSaver(queue, plan) {
     }
 
     return {
-        // `onStart` is awaited after any permission prompt, which a spinner must not stand in front of.
+        // `onStart` is called after any permission prompt, which a spinner must not stand in front of.
         save: (id, { stripMetadata, onStart }) =>
             deliver(id, async (photo, covers) => {
                 if (!(await library.requestAccess())) {
                     throw new AccessDenied();
                 }
-                await onStart?.();
+                onStart?.();
                 await savePhoto(photo, covers, { stripMetadata });
             }),
 
         share: (id, { stripMetadata, onStart }) =>
             deliver(id, async (photo, covers, charge) => {
-                await onStart();
+                onStart();
                 await sharePhoto(photo, covers, { stripMetadata, onOpen: charge });
             }),
     };

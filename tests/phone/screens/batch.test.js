@@ -49,11 +49,11 @@ test('acceptance 10: a subscriber saves 5 photos at once, with their faces obscu
 test('of 20 photos, one that cannot be drawn fails alone, and none is saved bare', async () => {
     const widths = widthsOf(20);
     const drawCovers = drawing.default;
-    const spy = jest.spyOn(drawing, 'default').mockImplementation((canvas, source, ...rest) => {
+    const spy = jest.spyOn(drawing, 'default').mockImplementation((pen, source, ...rest) => {
         if (source.width === widths[6]) {
             throw new Error('Out of memory');
         }
-        drawCovers(canvas, source, ...rest);
+        drawCovers(pen, source, ...rest);
     });
     try {
         await pickWidths(widths);

@@ -13,7 +13,7 @@ test('a layer that redraws only what changed agrees with drawing everything', ()
     fc.assert(
         fc.property(fc.array(any.cover(SIZE), { minLength: 2, maxLength: 5 }), (shapes) => {
             const covers = shapes.map((cover, id) => ({ ...cover, id }));
-            const layer = createLayer({ ...SIZE, images: [image] }, image, rectOf(SIZE));
+            const layer = createLayer({ ...SIZE, image }, image, rectOf(SIZE));
             layer.update(covers);
             const { data } = pixelsOf(layer.update(covers.slice(1)).image);
             const wanted = covered(image, covers.slice(1)).data;

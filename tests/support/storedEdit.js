@@ -1,4 +1,4 @@
-// Reads and rewrites the stored edit of the app's one photo, since no test photo has 200 faces.
+// Reads and rewrites the stored edit of the app's one photo, for edits too large or exact to make by hand.
 
 const read = ({ page }) =>
     page.evaluate(() => {
@@ -6,24 +6,25 @@ const read = ({ page }) =>
         return { key, record: JSON.parse(localStorage[key]) };
     });
 
-export const storedFaces = async (app) =>
-    (await read(app)).record.data.edit.faces.map((face) => face.bounds);
+const storedEdit = async (app) => (await read(app)).record.data.edit;
 
-// Reopens the Editor with faces in these boxes, and these shapes as its manual regions.
-export async function reopenWith(app, boxes, shapes = []) {
+// Reopens the Editor with these faces, all hidden, and these manual regions.
+async function reopenWith(app, faces, regions = []) {
     const { key, record } = await read(app);
     const numbered = (name) => (item, index) => ({
+        styleOverride: null,
         ...item,
         id: `${name}-${index + 1}`,
         number: index + 1,
-        styleOverride: null,
     });
     Object.assign(record.data.edit, {
-        faces: boxes.map((bounds) => ({ bounds, enabled: true })).map(numbered('face')),
-        regions: shapes.map(numbered('region')),
+        faces: faces.map((face) => ({ ...face, enabled: true })).map(numbered('face')),
+        regions: regions.map(numbered('region')),
     });
     record.data.savedKey = null;
     await app.page.evaluate((item) => localStorage.setItem(...item), [key, JSON.stringify(record)]);
     await app.page.reload();
     await app.page.getByRole('button', { name: /^Resume/ }).tap();
 }
+
+module.exports = { reopenWith, storedEdit };
