@@ -1,8 +1,7 @@
 // The native module itself: the wrapper's own class swallows errors.
 import mlKit from '@infinitered/react-native-mlkit-face-detection/build/module/RNMLKitFaceDetectionModule';
-import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import files from './files';
+import { crop, renderToFile } from './images/manipulate';
 
 // The default minimum, a tenth of the image's width, misses group photos.
 const OPTIONS = { performanceMode: 'accurate', minFaceSize: 0.04 };
@@ -12,21 +11,15 @@ const tiles = new Set();
 
 const initialise = () => (initialised ??= mlKit.initialize(OPTIONS));
 
-async function cutTile(uri, { area, width, height, turns }) {
-    const context = ImageManipulator.manipulate(uri);
-    let image;
-    try {
-        context.crop({ originX: area.x, originY: area.y, width: area.w, height: area.h });
+function cutTile(uri, { area, width, height, turns }) {
+    const edit = (context) => {
+        crop(context, area);
         context.resize({ width, height });
         if (turns) {
             context.rotate(90 * turns);
         }
-        image = await context.renderAsync();
-        return new File((await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.92 })).uri);
-    } finally {
-        image?.release();
-        context.release();
-    }
+    };
+    return renderToFile(uri, edit, { mimeType: 'image/jpeg', quality: 0.92 });
 }
 
 function deleteTile(tile) {

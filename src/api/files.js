@@ -1,8 +1,10 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
-// Where the picker and the manipulator leave their copies. Neither cleans up.
-const LEFTOVERS = ['ImagePicker', 'ImageManipulator'];
+const SCRATCH = 'scratch';
+
+// The picker and the manipulator leave copies in folders of their own. Neither cleans up.
+const LEFTOVERS = [SCRATCH, 'ImagePicker', 'ImageManipulator'];
 const NEARLY_FULL_BYTES = 100e6;
 
 // Everything lives in the cache, which no backup uploads. Names are relative to it, because an
@@ -24,6 +26,9 @@ function discard(entry) {
 
 const files = {
     uri: (name) => fileAt(name).uri,
+
+    // The name for a file on its way out of the app, which `removeLeftovers` may delete.
+    scratch: (name) => `${SCRATCH}/${name}`,
 
     async exists(name) {
         return fileAt(name).exists;

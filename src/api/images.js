@@ -1,26 +1,13 @@
-import { File } from 'expo-file-system';
 import { Image } from 'expo-image';
-import { FlipType, ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { FlipType } from 'expo-image-manipulator';
 import files from './files';
 import graphics from './graphics';
+import { crop, render, renderToFile } from './images/manipulate';
 import skiaCodec from './images/skiaCodec';
 import { scoped } from './skia';
 import skiaPen from './skiaPen';
 
 const DETAIL_QUALITY = 0.95;
-
-// Renders `source` after `edit` has set up the context. The caller must release the result.
-async function render(source, edit) {
-    const context = ImageManipulator.manipulate(source);
-    try {
-        edit(context);
-        const image = await context.renderAsync();
-        return { image, release: () => [image, context].forEach((held) => held.release()) };
-    } catch (error) {
-        context.release();
-        throw error;
-    }
-}
 
 // Android resizes from the four nearest pixels only, which averages properly by halves and no more.
 function shrink(context, from, to) {
@@ -32,20 +19,14 @@ function shrink(context, from, to) {
     }
 }
 
-// Writes a file in the manipulator's own folder.
-async function saveCopy(source, { rect, size, mimeType, quality = 1 }) {
-    const { image, release } = await render(source, (context) => {
+function saveCopy(source, { rect, size, ...format }) {
+    const edit = (context) => {
         if (rect) {
-            context.crop({ originX: rect.x, originY: rect.y, width: rect.w, height: rect.h });
+            crop(context, rect);
         }
         shrink(context, rect ? { width: rect.w, height: rect.h } : source, size);
-    });
-    try {
-        const format = mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
-        return new File((await image.saveAsync({ format, compress: quality })).uri);
-    } finally {
-        release();
-    }
+    };
+    return renderToFile(source, edit, format);
 }
 
 async function bytesOfCopy(source, options) {

@@ -5,6 +5,8 @@ export default {
         const labelled = Object.keys(actions).map((label) => ({ name: label, label }));
         return {
             accessible: true,
+            // VoiceOver's double tap comes this way, and TalkBack's as the action `activate`.
+            onAccessibilityTap: onActivate,
             accessibilityActions: [{ name: 'activate' }, ...labelled],
             onAccessibilityAction: ({ nativeEvent }) =>
                 (actions[nativeEvent.actionName] ?? onActivate)(),

@@ -23,7 +23,7 @@ export default {
 
     // The library sees the file only once it is whole, and takes its bytes as they are.
     async save({ name, bytes }) {
-        const scratch = `scratch/${name}`;
+        const scratch = files.scratch(name);
         try {
             await files.write(scratch, bytes);
             await Asset.create(files.uri(scratch));

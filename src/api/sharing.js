@@ -10,7 +10,7 @@ const UNIFORM_TYPES = { 'image/jpeg': 'public.jpeg', 'image/png': 'public.png' }
 export default {
     // Resolves when the sheet has closed, whether or not anything was sent.
     async share({ name, bytes, mimeType }, onOpen) {
-        const scratch = `scratch/${name}`;
+        const scratch = files.scratch(name);
         let readsLate = false;
         try {
             await files.write(scratch, bytes);

@@ -1,7 +1,7 @@
 // What the store's last answer is worth at a given moment. Times are in the store's milliseconds.
 import { WEEK } from '../utilities/durations';
 
-export const OFFLINE_TRUST = WEEK;
+const OFFLINE_TRUST = WEEK;
 
 export const NO_ENTITLEMENT = {
     active: false,

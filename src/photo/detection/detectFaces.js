@@ -6,6 +6,7 @@ import facesFrom from './facesFrom';
 import planPasses from './planPasses';
 
 export const TIMEOUT_MS = 30000;
+const LATE_MS = 1000;
 
 // Photos take turns, so that one's failure or wait is never another's.
 const inTurn = pLimit(1);
@@ -30,8 +31,21 @@ async function scanAll(preview, passes) {
     return results;
 }
 
+// A system that suspends the app stops the search but not its deadline, which then fires late.
+async function scanAwake(preview, passes) {
+    const deadline = Date.now() + TIMEOUT_MS;
+    try {
+        return await scanAll(preview, passes);
+    } catch (error) {
+        if (Date.now() > deadline + LATE_MS) {
+            return scanAll(preview, passes);
+        }
+        throw error;
+    }
+}
+
 // Resolves with [{ bounds, confidence }], or rejects if the detector fails or takes too long.
 export default async function detectFaces(photo) {
     const passes = planPasses(photo.preview, detector.levels);
-    return facesFrom(photo, passes, await inTurn(() => scanAll(photo.preview, passes)));
+    return facesFrom(photo, passes, await inTurn(() => scanAwake(photo.preview, passes)));
 }

@@ -1,10 +1,10 @@
 import { centreOf, overlaps, rectAround, rectOf } from '../../editing/geometry';
+import { MIN_SIDE } from '../../editing/regions';
 import mergeBoxes from './mergeBoxes';
 import placeBox from './placeBox';
 
 const LEAST_CONFIDENCE = 0.5;
 const PADDING = 0.15;
-const SMALLEST_SIDE = 4;
 const OVERHANG = 0.35;
 
 // A detector boxes only what it sees of a face that the photo's edge cuts. An ellipse on that box
@@ -33,5 +33,5 @@ export default function facesFrom(photo, passes, results) {
     return mergeBoxes(boxes, LEAST_CONFIDENCE)
         .filter((box) => overlaps(box, rectOf(photo.preview)))
         .map((box) => ({ bounds: boundsOf(box, photo), confidence: box.confidence }))
-        .filter(({ bounds }) => Math.min(bounds.w, bounds.h) >= SMALLEST_SIDE);
+        .filter(({ bounds }) => Math.min(bounds.w, bounds.h) >= MIN_SIDE);
 }

@@ -1,7 +1,7 @@
 import difference from 'lodash/difference';
 import files from '../../api/files';
 import oneAtATime from './oneAtATime';
-import { folderOf, PHOTOS, SCRATCH } from './places';
+import { folderOf, PHOTOS } from './places';
 
 // Waits for an import in progress, which would otherwise write its copies afterwards.
 export function removePhotoFiles(id) {
@@ -10,10 +10,7 @@ export function removePhotoFiles(id) {
 
 // Spares the files of photos that are still in the queue.
 export function clearTemporaryFiles() {
-    return oneAtATime(async () => {
-        await files.removeFolder(SCRATCH);
-        await files.removeLeftovers();
-    });
+    return oneAtATime(files.removeLeftovers);
 }
 
 // Must finish before anything is picked, and before picker.takePending().

@@ -4,8 +4,9 @@ import UserError from '../../utilities/UserError';
 
 const NO_SPACE = 'There is not enough free space on this device.';
 
-export const unreadable = (reason, cause) =>
-    new UserError(`Couldn't read this photo. ${reason}`, { cause });
+export const UNREADABLE = "Couldn't read this photo";
+
+export const unreadable = (reason, cause) => new UserError(`${UNREADABLE}. ${reason}`, { cause });
 
 // Any error as a UserError: `lead` says what failed, and `guess` why, unless the disk is full.
 export function explained(error, lead, guess) {

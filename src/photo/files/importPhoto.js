@@ -1,6 +1,6 @@
 import files from '../../api/files';
 import images from '../../api/images';
-import { explained, requireFile, unreadable } from './failures';
+import { explained, requireFile, UNREADABLE, unreadable } from './failures';
 import { JPEG, PNG } from './formats';
 import inspect, { refuseIfHuge } from './inspect';
 import { isOversized, MAX_SOURCE_BYTES, previewSize, workingSize } from './limits';
@@ -18,7 +18,7 @@ async function orForget(id, guess, step) {
     try {
         return await step();
     } catch (error) {
-        const failure = explained(error, "Couldn't read this photo.", guess);
+        const failure = explained(error, `${UNREADABLE}.`, guess);
         await files.removeFolder(folderOf(id));
         throw failure;
     }
@@ -42,10 +42,10 @@ export function stagePhoto(id, pick) {
     });
 }
 
-async function openPicture(id, { format, size, turn, untagged }) {
-    const name = untagged ? `${folderOf(id)}/untagged` : pickedFileOf(id);
-    if (untagged) {
-        await files.write(name, untagged);
+async function openPicture(id, { format, size, turn, plain }) {
+    const name = pickedFileOf(id);
+    if (plain) {
+        await files.write(name, plain);
     }
     const reduceTo = size && isOversized(size) && Math.max(...Object.values(workingSize(size)));
     try {
@@ -57,10 +57,6 @@ async function openPicture(id, { format, size, turn, untagged }) {
                 : 'It is not a JPEG, PNG, HEIC, WebP, AVIF or GIF picture.',
             error,
         );
-    } finally {
-        if (untagged) {
-            await files.remove(name);
-        }
     }
 }
 

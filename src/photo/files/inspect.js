@@ -38,16 +38,17 @@ export default async function inspect(bytes) {
         throw unreadable('The file is incomplete: part of it is missing.');
     }
 
-    // Decoders agree on the orientation of a JPEG or HEIC, but not of a PNG or WebP. For those the
-    // tag is taken out, and applied here.
+    // One decoder makes the preview and another the export. Were they to read an odd tag differently,
+    // every cover would miss. So they are given a `plain` file: a JPEG with its orientation written
+    // anew, or a PNG or WebP with none, which gets its `turn` here. A HEIC is decoded only once.
     const { orientation, block } = await readTags(bytes);
-    const turn = layout.withoutExif && TURNS[orientation];
+    const turn = TURNS[orientation];
     return {
         format: size?.type,
         size,
         mayBeTransparent: layout.mayBeTransparent(bytes),
         tags: block,
-        turn,
-        untagged: turn && layout.withoutExif(bytes),
+        turn: ['png', 'webp'].includes(size?.type) ? turn : undefined,
+        plain: layout.plain?.(bytes, turn ? orientation : 1),
     };
 }

@@ -1,13 +1,14 @@
 // Decoded images for the screens. The caller disposes of them.
 import images from '../../api/images';
-import { explained, requireFile } from './failures';
+import { explained, requireFile, UNREADABLE } from './failures';
+import oneAtATime from './oneAtATime';
 
 async function load(name, decode) {
     await requireFile(name);
     try {
         return await decode();
     } catch (error) {
-        throw explained(error, "Couldn't read this photo.", 'Its working copy is damaged.');
+        throw explained(error, `${UNREADABLE}.`, 'Its working copy is damaged.');
     }
 }
 
@@ -17,5 +18,5 @@ export function loadPreview({ preview }) {
 
 // `rect` is in source pixels, and is scaled down to `size`.
 export function loadDetail({ sourceUri, mimeType }, rect, size) {
-    return load(sourceUri, () => images.loadPart(sourceUri, rect, size, mimeType));
+    return load(sourceUri, () => oneAtATime(images.loadPart, sourceUri, rect, size, mimeType));
 }

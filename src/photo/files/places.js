@@ -1,6 +1,5 @@
-// Where files live. A photo's own folder goes when the photo does; scratch goes at any time.
+// Where files live. A photo's own folder goes when the photo does.
 export const PHOTOS = 'photos';
-export const SCRATCH = 'scratch';
 
 export const folderOf = (id) => `${PHOTOS}/${id}`;
 

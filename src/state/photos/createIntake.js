@@ -2,11 +2,11 @@ import { max } from 'lodash';
 import { nanoid } from 'nanoid/non-secure';
 import detector from '../../api/detector';
 import picker from '../../api/picker';
+import { UNREADABLE } from '../../photo/files/failures';
 import { stagePhoto } from '../../photo/files/importPhoto';
 import plural from '../../utilities/plural';
 import UserError, { messageOf } from '../../utilities/UserError';
 import { newPhoto } from './records';
-import { UNREADABLE } from './status';
 
 const MAX_PHOTOS = 20;
 

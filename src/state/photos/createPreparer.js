@@ -1,9 +1,10 @@
 import { withFaces } from '../../editing/edit';
 import detectFaces from '../../photo/detection/detectFaces';
 import { removePhotoFiles } from '../../photo/files/cleanUp';
+import { UNREADABLE } from '../../photo/files/failures';
 import { importPhoto } from '../../photo/files/importPhoto';
 import { messageOf } from '../../utilities/UserError';
-import { isWaiting, SEARCH_FAILED, UNREADABLE } from './status';
+import { isWaiting, SEARCH_FAILED } from './status';
 
 // Imports the waiting photos and finds their faces, one photo at a time.
 export default function createPreparer(queue) {

@@ -3,7 +3,8 @@ import EMOJI from '../../../assets/emoji/emoji.json';
 import storage from '../../api/storage';
 import { newEdit } from '../../editing/edit';
 import { DEFAULT_STYLE, STYLE_NAMES } from '../../editing/styles';
-import { statusOf, UNREADABLE } from './status';
+import { UNREADABLE } from '../../photo/files/failures';
+import { statusOf } from './status';
 
 // Each photo is one stored record, with its edit, so that a damaged one fails alone.
 

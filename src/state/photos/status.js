@@ -1,9 +1,8 @@
 import editKey from '../../editing/editKey';
+import { UNREADABLE } from '../../photo/files/failures';
 
 // A photo's `step` says how far it has been prepared:
 // picked → importing → imported → detecting → detected, or it ends as unreadable or undetected.
-
-export const UNREADABLE = "Couldn't read this photo";
 
 export const SEARCH_FAILED = `${UNREADABLE}. The search for faces failed.`;
 

@@ -116,6 +116,19 @@ test('a hung detector times out, its tile is deleted, and the next search works'
     expect(await detectFaces(photo)).toHaveLength(3);
 });
 
+test('a search that the system suspended past its deadline is run again', async () => {
+    const photo = await plain();
+    jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+    mlKit.hang();
+    const search = detectFaces(photo);
+    await firstPass();
+    mlKit.restore();
+    mlKit.answer([{ x: 0.25, y: 0.5, w: 0.1, h: 0.2 }]);
+    jest.setSystemTime(Date.now() + 5 * 60000);
+    jest.advanceTimersByTime(TIMEOUT_MS);
+    expect(await search).toHaveLength(1);
+});
+
 test('an answer that comes after the timeout starts no further pass', async () => {
     const photo = await plain();
     jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });

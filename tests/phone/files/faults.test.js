@@ -168,8 +168,8 @@ describe('a kill', () => {
     });
 
     test('at each step of an export leaves a photo that saves as before', async () => {
-        const original = await jpeg();
-        const photo = await open(original);
+        const photo = await open(await jpeg());
+        const original = readFileSync(device.pathOf(photo.sourceUri));
         const before = device.files();
         await recordDisk(() => save(photo, [COVER]));
         expect(states.length).toBeGreaterThan(1);

@@ -1,13 +1,20 @@
+import piexif from 'piexifjs';
 import { bigEndian, bytesOfText, includesText, join, textAt } from './bytes';
 
 const JFIF = 0xe0;
 const EXIF = 0xe1;
 const PROFILE = 0xe2;
+const ADOBE = 0xee;
 const START_OF_SCAN = 0xda;
 const END_OF_IMAGE = 0xd9;
 
 // Application segments and comments: everything but the picture itself.
 const isAnnotation = ({ marker }) => marker >= JFIF;
+
+const isProfile = ({ marker, whole }) =>
+    marker === PROFILE && textAt(whole, 4, 12) === 'ICC_PROFILE\0';
+
+const exifSegment = (tags) => join([[0xff, EXIF], bigEndian(tags.length + 2, 2), tags]);
 
 // The segments before the pixel data, and where that data starts (-1 if the file ends first).
 function readSegments(bytes) {
@@ -38,6 +45,18 @@ function endOfPicture(bytes, scanStart) {
     return at < 0 ? -1 : at + 2;
 }
 
+// The picture alone, after the annotations that `lead(wholesWhere)` picks or makes.
+function pictureAfter(bytes, lead) {
+    const { segments, scanStart } = readSegments(bytes);
+    const wholesWhere = (keep) => segments.filter(keep).map(({ whole }) => whole);
+    return join([
+        bytes.subarray(0, 2),
+        ...lead(wholesWhere),
+        ...wholesWhere((segment) => !isAnnotation(segment)),
+        bytes.subarray(scanStart, endOfPicture(bytes, scanStart)),
+    ]);
+}
+
 export default {
     matches: (bytes) => textAt(bytes, 0, 3) === '\xff\xd8\xff',
 
@@ -48,25 +67,27 @@ export default {
     // The segments of an RGB profile. Skia converts grey, CMYK and table profiles as it decodes.
     colourParts(bytes) {
         const parts = readSegments(bytes)
-            .segments.filter(({ marker }) => marker === PROFILE)
-            .map(({ whole }) => whole)
-            .filter((whole) => textAt(whole, 4, 12) === 'ICC_PROFILE\0');
+            .segments.filter(isProfile)
+            .map(({ whole }) => whole);
         return parts.some((part) => includesText(part, 'rXYZ')) ? parts : [];
     },
 
+    // The picture, what tells its colours, and this orientation in the one form that all decoders read.
+    plain: (bytes, orientation) =>
+        pictureAfter(bytes, (wholesWhere) => [
+            ...wholesWhere(({ marker }) => marker === JFIF),
+            exifSegment(
+                bytesOfText(piexif.dump({ '0th': { [piexif.ImageIFD.Orientation]: orientation } })),
+            ),
+            ...wholesWhere((segment) => segment.marker === ADOBE || isProfile(segment)),
+        ]),
+
     // The picture with the given colour parts and EXIF block, and nothing else that it carried.
-    rebuild(bytes, colourParts, exif) {
-        const { segments, scanStart } = readSegments(bytes);
-        const tags = exif && join([bytesOfText('Exif\0\0'), exif]);
-        const wholes = (keep) => segments.filter(keep).map(({ whole }) => whole);
-        return join([
-            bytes.subarray(0, 2),
-            ...(tags
-                ? [[0xff, EXIF], bigEndian(tags.length + 2, 2), tags]
-                : wholes(({ marker }) => marker === JFIF).slice(0, 1)),
+    rebuild: (bytes, colourParts, exif) =>
+        pictureAfter(bytes, (wholesWhere) => [
+            ...(exif
+                ? [exifSegment(join([bytesOfText('Exif\0\0'), exif]))]
+                : wholesWhere(({ marker }) => marker === JFIF).slice(0, 1)),
             ...colourParts,
-            ...wholes((segment) => !isAnnotation(segment)),
-            bytes.subarray(scanStart, endOfPicture(bytes, scanStart)),
-        ]);
-    },
+        ]),
 };

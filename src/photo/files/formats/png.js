@@ -25,12 +25,10 @@ function readChunks(bytes) {
     return chunks;
 }
 
-const chunksWhere = (bytes, keep) =>
+const chunksOf = (bytes, types) =>
     readChunks(bytes)
-        .filter(({ type }) => keep(type))
+        .filter(({ type }) => types.includes(type))
         .map(({ whole }) => whole);
-
-const chunksOf = (bytes, types) => chunksWhere(bytes, (type) => types.includes(type));
 
 function makeChunk(type, data) {
     const body = join([bytesOfText(type), data]);
@@ -49,8 +47,12 @@ export default {
     colourParts: (bytes) =>
         bytes[COLOUR_TYPE_AT] & HAS_COLOUR ? chunksOf(bytes, COLOUR_CHUNKS) : [],
 
-    withoutExif: (bytes) =>
-        join([bytesOfText(SIGNATURE), ...chunksWhere(bytes, (type) => type !== 'eXIf')]),
+    // The first picture and its colours, with no orientation.
+    plain: (bytes) =>
+        join([
+            bytesOfText(SIGNATURE),
+            ...chunksOf(bytes, ['IHDR', ...COLOUR_CHUNKS, ...PICTURE_CHUNKS]),
+        ]),
 
     rebuild: (bytes, colourParts, exif) =>
         join([

@@ -8,8 +8,8 @@ export default {
     // Only the simple lossy layout has no room for alpha.
     mayBeTransparent: (bytes) => textAt(bytes, 12, 4) !== 'VP8 ',
 
-    // The chunk is renamed to one that decoders skip, which keeps every length right.
-    withoutExif(bytes) {
+    // No orientation. Its chunk is renamed to one that decoders skip, which keeps every length right.
+    plain(bytes) {
         const copy = bytes.slice();
         const view = viewOf(copy);
         for (let at = 12; at + 8 <= copy.length;) {
