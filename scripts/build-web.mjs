@@ -1,6 +1,6 @@
 // Builds the browser app: Expo's bundle, the workers, and every file that they load.
 import { execSync } from 'node:child_process';
-import { cpSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { build } from 'esbuild';
@@ -27,6 +27,19 @@ execSync(`npx expo export --platform web --output-dir "${values.out}"`, {
         TEST_STORE: values['test-store'] ? '1' : '',
     },
 });
+
+// Expo's addresses start at the site's root. Relative ones work from any folder.
+const bundles = join(values.out, '_expo/static/js/web');
+const pages = [
+    join(values.out, 'index.html'),
+    ...readdirSync(bundles).map((name) => join(bundles, name)),
+];
+for (const file of pages) {
+    writeFileSync(
+        file,
+        readFileSync(file, 'utf8').replace(/"\/(?=_expo\/|assets\/|favicon)/g, '"./'),
+    );
+}
 
 await build({
     entryPoints: ['src/api/**/*.worker.js'],
