@@ -1,3 +1,4 @@
+import over from 'lodash/over';
 import { PointerType } from 'react-native-gesture-handler';
 
 // A wheel's step in lines or pages counts as this many pixels.
@@ -18,9 +19,9 @@ function answer(event, handlers) {
     }
 }
 
-function listen(target, type, listener) {
-    target.addEventListener(type, listener, { passive: false });
-    return () => target.removeEventListener(type, listener);
+function listen(target, type, listener, capture = false) {
+    target.addEventListener(type, listener, { capture, passive: false });
+    return () => target.removeEventListener(type, listener, capture);
 }
 
 const keys = (handlers) => ({ tabIndex: 0, onKeyDown: (event) => answer(event, handlers) });
@@ -43,9 +44,19 @@ export default {
 
     onKey: (getHandlers) => listen(window, 'keydown', (event) => answer(event, getHandlers())),
 
-    // Chromium takes a fast drag for a fling, even where nothing scrolls, and spends the next tap on
-    // stopping it.
-    claimTouches: (view) => listen(view, 'touchmove', (event) => event.preventDefault()),
+    claimTouches: (view) =>
+        over(
+            // Chromium takes a fast drag for a fling, even where nothing scrolls, and spends the next
+            // tap on stopping it.
+            listen(view, 'touchmove', (event) => event.preventDefault()),
+            // Gesture handler would take a right click for a finger.
+            listen(
+                view,
+                'pointerdown',
+                (event) => event.button && event.stopImmediatePropagation(),
+                true,
+            ),
+        ),
 
     // Calls back with the pointer's place in the view, and a zoom factor or a distance to pan.
     onWheel: (view, listener) =>

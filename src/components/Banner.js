@@ -6,16 +6,18 @@ import AppText from './AppText';
 import Icon from './Icon';
 import PillButton from './PillButton';
 
-// A lasting message, with an optional button. `tone` is problem or info.
+const ICONS = { problem: 'alert-circle', info: 'info', success: 'check-circle' };
+
+// A lasting message, with an optional button. `tone` is problem, info or success.
 export default function Banner({ message, tone = 'problem', actionLabel, onAction }) {
     useEffect(() => {
         feedback.announceAlert(message);
     }, [message]);
 
     return (
-        <View style={[styles.banner, styles[tone]]}>
+        <View style={[styles.banner, tone === 'problem' && styles.problem]}>
             <View style={[shared.row, styles.message]}>
-                <Icon name={tone === 'problem' ? 'alert-circle' : 'info'} />
+                <Icon name={ICONS[tone]} />
                 <AppText role="alert" style={styles.text}>
                     {message}
                 </AppText>
@@ -34,9 +36,9 @@ const styles = StyleSheet.create({
         gap: 8,
         padding: 10,
         borderRadius: 10,
+        backgroundColor: palette.paleMint,
     },
     problem: { backgroundColor: palette.blush },
-    info: { backgroundColor: palette.paleMint },
     message: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
     text: { flex: 1, fontSize: 15 },
 });

@@ -27,7 +27,8 @@ const styles = StyleSheet.create({
     tile: {
         flexGrow: 1,
         flexShrink: 1,
-        paddingHorizontal: 4,
+        minWidth: 62,
+        paddingHorizontal: 6,
         paddingVertical: 4,
         borderRadius: 10,
         backgroundColor: palette.offWhite,

@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { capitalize } from 'lodash';
+import capitalize from 'lodash/capitalize';
 import { Image, StyleSheet, View } from 'react-native';
 import EMOJI from '../../assets/emoji/emoji.json';
 import { fonts, palette, shared, TOUCH_TARGET } from '../styles/theme';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { palette } from '../styles/theme';
+import { palette, TOUCH_TARGET } from '../styles/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
         borderBottomColor: palette.mint,
         borderBottomWidth: 10,
     },
-    side: { flex: 1, flexDirection: 'row', minWidth: 44, minHeight: 44 },
+    side: { flex: 1, flexDirection: 'row', minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET },
     right: { justifyContent: 'flex-end' },
     title: { flexShrink: 1, color: palette.white },
     content: { flex: 1 },

@@ -17,7 +17,13 @@ export default function PillButton({
     return (
         <Touchable
             aria-label={label}
-            style={[shared.centred, styles.pill, styles[kind], style]}
+            style={[
+                shared.centred,
+                styles.pill,
+                styles[kind],
+                kind === 'main' && props.disabled && styles.dead,
+                style,
+            ]}
             {...props}
         >
             {icon && <Icon name={icon} color={color} />}
@@ -41,6 +47,7 @@ const styles = StyleSheet.create({
         borderRadius: 26,
     },
     main: { backgroundColor: palette.raspberry },
+    dead: { backgroundColor: palette.charcoal },
     outline: { backgroundColor: palette.white, borderColor: palette.raspberry, borderWidth: 2 },
     plain: { paddingHorizontal: 10 },
     label: { flexShrink: 1, textAlign: 'center' },

@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { clamp } from 'lodash';
+import clamp from 'lodash/clamp';
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import input from '../api/input';

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { hasIntensity, isWeak, STYLE_NAMES } from '../editing/styles';
+import { WEAK_STYLE } from '../editing/wording';
 import { palette, shared } from '../styles/theme';
 import AppText from './AppText';
 import Choice from './Choice';
@@ -50,7 +51,7 @@ export default function StylePicker({ style, onPreview, onChange }) {
                         maxFontSizeMultiplier={1.4}
                         style={styles.warning}
                     >
-                        Below 5, the subject may stay recognisable
+                        {WEAK_STYLE}
                     </AppText>
                 )}
                 {style.type === 'bar' && (

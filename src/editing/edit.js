@@ -38,6 +38,12 @@ export function toggleFace(edit, id) {
     return record(edit, 'toggleFace', { faces: changeOne(edit.faces, id, { enabled }) });
 }
 
+// An earlier edit of the same photo, with the faces that the search has found since.
+export function withFacesOf(edit, later) {
+    const faces = changeAll(later.faces, { enabled: true, styleOverride: null });
+    return edit.faces.length ? edit : { ...edit, faces };
+}
+
 export function setAllFaces(edit, enabled) {
     const faces = changeAll(edit.faces, { enabled });
     return record(edit, enabled ? 'allOn' : 'allOff', { faces });

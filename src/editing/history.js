@@ -1,4 +1,8 @@
-import { isEmpty, isEqual, keyBy, pick, sortBy } from 'lodash';
+import isEmpty from 'lodash/isEmpty';
+import isEqual from 'lodash/isEqual';
+import keyBy from 'lodash/keyBy';
+import pick from 'lodash/pick';
+import sortBy from 'lodash/sortBy';
 
 // An EditOp is { type, before, after }. Each side holds only what differs:
 // { globalStyle?, faces?: { id: fields }, regions?: { id: fields, or null when absent } }.

@@ -1,4 +1,5 @@
-import { meanBy, sortBy } from 'lodash';
+import meanBy from 'lodash/meanBy';
+import sortBy from 'lodash/sortBy';
 import { centreOf } from './geometry';
 
 // Whether a face starts a new row below `row`, whose members are in order from the top.

@@ -19,6 +19,8 @@ const STEP_NAMES = {
     allOff: 'all off',
 };
 
+export const WEAK_STYLE = 'Below intensity 5, subjects may stay recognisable';
+
 export function placeOf(bounds, size) {
     const { x, y } = centreOf(bounds);
     const third = (at, side) => clamp(Math.floor((3 * at) / side), 0, 2);
@@ -34,13 +36,16 @@ export const stateOf = (face) => (face.enabled ? 'Hidden' : 'Visible');
 
 export const stepName = (op) => STEP_NAMES[op.type];
 
-export function faceCount({ faces }) {
+export function faceCount({ faces, regions }) {
+    if (!faces.length) {
+        return regions.length ? `${plural(regions.length, 'region')} hidden` : 'Nothing hidden';
+    }
     const hidden = faces.filter((face) => face.enabled).length;
     return `${hidden} hidden · ${faces.length - hidden} visible`;
 }
 
 export function stillCoveredNote(faces) {
     return faces.length === 1
-        ? `${nameOf(faces[0])} is switched off, but another region still covers it`
-        : `${plural(faces.length, 'face')} are switched off, but other regions still cover them`;
+        ? `${nameOf(faces[0])} is off, but still covered`
+        : `${plural(faces.length, 'face')} are off, but still covered`;
 }

@@ -15,6 +15,7 @@ import Touchable from '../components/Touchable';
 import useAsk from '../components/useAsk';
 import { useApp } from '../state/AppContext';
 import { batchCosts } from '../state/photos/createBatch';
+import { hasUnsavedEdits } from '../state/photos/status';
 import { palette, shared } from '../styles/theme';
 
 export default function BatchQueue({ navigation }) {
@@ -23,7 +24,7 @@ export default function BatchQueue({ navigation }) {
     const showPaywall = usePaywall();
     const ask = useAsk();
     const isRunning = batch?.end === null;
-    const costs = isFocused ? batchCosts(photos, settings.defaultStyle) : [];
+    const costs = isFocused && !isRunning ? batchCosts(photos, settings.defaultStyle) : [];
 
     // Leaving stops a run, and drops the unreadable photos, whose message has now been seen.
     useEffect(
@@ -49,10 +50,7 @@ export default function BatchQueue({ navigation }) {
             destructive: 'Discard',
             cancel: 'Keep editing',
         };
-        if (
-            !photos.some((photo) => photo.status === 'edited') ||
-            (await ask(question)) === 'Discard'
-        ) {
+        if (!photos.some(hasUnsavedEdits) || (await ask(question)) === 'Discard') {
             actions.queue.remove(() => true);
             navigation.goBack();
         }
@@ -78,7 +76,9 @@ export default function BatchQueue({ navigation }) {
                     {batch?.end === 'denied' && (
                         <AccessBanner need="save" onAllowed={actions.batch.close} />
                     )}
-                    {batch?.end && batch.end !== 'denied' && <BatchSummary batch={batch} />}
+                    {batch?.end && batch.end !== 'denied' && (
+                        <BatchSummary photos={photos} end={batch.end} />
+                    )}
                     {isRunning ? (
                         <View style={[shared.row, styles.progress]}>
                             <Progress
@@ -89,11 +89,15 @@ export default function BatchQueue({ navigation }) {
                     ) : (
                         <>
                             <SavesLeft edits={costs} />
-                            <PillButton
-                                label="Blur all faces & save all"
-                                disabled={!costs.length}
-                                onPress={() => actions.batch.run(showPaywall)}
-                            />
+                            {batch && !costs.length ? (
+                                <PillButton label="Finish" onPress={navigation.goBack} />
+                            ) : (
+                                <PillButton
+                                    label="Blur all faces & save all"
+                                    disabled={!costs.length}
+                                    onPress={() => actions.batch.run(showPaywall)}
+                                />
+                            )}
                         </>
                     )}
                 </View>

@@ -26,6 +26,7 @@ export default function Editor({ navigation, route }) {
         <Workspace
             key={id}
             photo={photo}
+            fromQueue={fromQueue}
             onDone={() => navigation.navigate('Export', { id, fromQueue })}
         />
     );

@@ -63,7 +63,7 @@ export default function Export({ navigation, route }) {
             >
                 {phase === 'done' && (
                     <Banner
-                        tone="info"
+                        tone="success"
                         message={way === 'save' ? 'Saved' : 'Ready to share'}
                         actionLabel="Finish"
                         onAction={finish}
@@ -72,6 +72,15 @@ export default function Export({ navigation, route }) {
                 {phase === 'failed' && <Banner message={message} />}
                 {phase === 'denied' && <AccessBanner need="save" onAllowed={reset} />}
                 {phase === 'working' && way === 'share' && <Progress label="Preparing…" />}
+                {fromQueue && phase !== 'done' && (
+                    <PillButton
+                        kind="outline"
+                        label="Keep in queue"
+                        icon="layers"
+                        disabled={isBusy}
+                        onPress={finish}
+                    />
+                )}
                 <ExportDetails photo={photo} />
                 <MetadataSwitch value={stripMetadata} onChange={setStripMetadata} />
                 <SavesLeft {...costOf(photo.edit)} />

@@ -6,9 +6,12 @@ export default function createNotices(store) {
 
     const toast = (message) => store.set({ toast: { message } });
 
+    const dismiss = () => store.set({ toast: null });
+
     return {
         toast,
-        dismiss: () => store.set({ toast: null }),
+        dismiss,
+        withdraw: (message) => store.get().toast?.message === message && dismiss(),
 
         // Never rejects: a failed write is shown, and the state in memory carries on.
         async persist(key, data) {

@@ -20,12 +20,15 @@ export const fonts = { regular: 'DMSans_400Regular', bold: 'DMSans_700Bold' };
 // The smallest thing a thumb can hit, in points.
 export const TOUCH_TARGET = 44;
 
+// As wide as the screen, but no wider than stays readable on a tablet.
+const readable = { width: '100%', maxWidth: 600, alignSelf: 'center' };
+
 export const shared = StyleSheet.create({
     fill: { flex: 1 },
     row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
     centred: { alignItems: 'center', justifyContent: 'center' },
-    // A page's content: a column that stays readable on a tablet.
-    column: { width: '100%', maxWidth: 600, alignSelf: 'center', padding: 16, gap: 12 },
+    readable,
+    column: { ...readable, padding: 16, gap: 12 },
     card: {
         backgroundColor: palette.white,
         borderColor: palette.grey,

@@ -48,7 +48,9 @@ export default function BrushPanel({ editor }) {
                 </>
             ) : (
                 <AppText variant="small" maxFontSizeMultiplier={1.4} style={styles.hint}>
-                    Drag a box over anything, or tap to drop one.
+                    {editor.selected
+                        ? 'Drag it or its handles. Tap elsewhere when done.'
+                        : 'Drag a box over anything, or tap to drop one.'}
                 </AppText>
             )}
             <IconButton

@@ -5,7 +5,7 @@ import EditSummary from '../EditSummary';
 // The two rows under the photo. They are as tall in every mode, so the photo stays where it is.
 export default function Panel({ edit, controls, children }) {
     return (
-        <View style={styles.panel}>
+        <View style={shared.readable}>
             <View style={[shared.row, styles.top]}>
                 <EditSummary edit={edit} maxScale={1.2} />
                 {controls}
@@ -16,7 +16,6 @@ export default function Panel({ edit, controls, children }) {
 }
 
 const styles = StyleSheet.create({
-    panel: { alignSelf: 'center', width: '100%', maxWidth: 600 },
     top: { minHeight: 52, gap: 4, paddingLeft: 12, paddingRight: 6, paddingTop: 4 },
     bottom: { minHeight: 64, gap: 0 },
 });

@@ -1,4 +1,4 @@
-import { mapValues } from 'lodash';
+import mapValues from 'lodash/mapValues';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import input from '../../api/input';

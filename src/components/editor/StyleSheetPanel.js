@@ -51,9 +51,7 @@ const styles = StyleSheet.create({
     ground: { overflow: 'hidden', backgroundColor: palette.charcoal },
     sheet: {
         ...shared.sheet,
-        alignSelf: 'center',
-        width: '100%',
-        maxWidth: 600,
+        ...shared.readable,
         paddingHorizontal: 12,
         backgroundColor: palette.white,
     },

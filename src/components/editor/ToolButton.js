@@ -5,13 +5,20 @@ import Icon from '../Icon';
 import Touchable from '../Touchable';
 
 export default function ToolButton({ label, icon, isOn, isMain, ...props }) {
-    const color = isOn || isMain ? palette.white : palette.charcoal;
+    const isLit = isMain && !props.disabled;
+    const color = isOn || isLit ? palette.white : palette.charcoal;
     return (
         <Touchable
             aria-label={label}
             aria-pressed={isOn}
             accessibilityState={{ selected: isOn }}
-            style={[shared.centred, styles.tool, isOn && styles.on, isMain && styles.main]}
+            style={[
+                shared.centred,
+                styles.tool,
+                isOn && styles.on,
+                isMain && styles.main,
+                isLit && styles.lit,
+            ]}
             {...props}
         >
             <Icon name={icon} color={color} />
@@ -30,6 +37,7 @@ export default function ToolButton({ label, icon, isOn, isMain, ...props }) {
 const styles = StyleSheet.create({
     tool: { flex: 1, paddingVertical: 5, borderRadius: 20 },
     on: { backgroundColor: palette.charcoal },
-    main: { flex: 1.2, backgroundColor: palette.raspberry },
+    main: { flex: 1.2 },
+    lit: { backgroundColor: palette.raspberry },
     label: { fontSize: 12 },
 });

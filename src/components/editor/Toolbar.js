@@ -1,21 +1,22 @@
 import { StyleSheet, View } from 'react-native';
+import { shared } from '../../styles/theme';
 import ToolButton from './ToolButton';
 
 export default function Toolbar({ editor, history, isReady, canFinish, onDone }) {
     const { mode, isStyling } = editor;
     return (
-        <View style={styles.bar}>
+        <View style={[shared.readable, styles.bar]}>
             <ToolButton
                 label="Faces"
                 icon="users"
-                isOn={mode === 'faces'}
+                isOn={mode === 'faces' && !isStyling}
                 disabled={!isReady}
                 onPress={() => editor.setMode('faces')}
             />
             <ToolButton
                 label="Brush"
                 icon="edit-2"
-                isOn={mode === 'brush'}
+                isOn={mode === 'brush' && !isStyling}
                 disabled={!isReady}
                 onPress={() => editor.setMode('brush')}
             />
@@ -44,12 +45,5 @@ export default function Toolbar({ editor, history, isReady, canFinish, onDone })
 }
 
 const styles = StyleSheet.create({
-    bar: {
-        flexDirection: 'row',
-        alignSelf: 'center',
-        width: '100%',
-        maxWidth: 600,
-        gap: 2,
-        padding: 6,
-    },
+    bar: { flexDirection: 'row', gap: 2, padding: 6 },
 });

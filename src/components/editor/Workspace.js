@@ -25,7 +25,7 @@ import useSource from './useSource';
 const NOT_DRAWN = "Couldn't draw this photo. Go back and open it again.";
 
 // The Editor for one photo: header, zoomable photo, panel and toolbar.
-export default function Workspace({ photo, onDone }) {
+export default function Workspace({ photo, fromQueue, onDone }) {
     const navigation = useNavigation();
     const { preparer } = useApp().actions;
     const { source, error: loadError } = useSource(photo);
@@ -34,7 +34,7 @@ export default function Workspace({ photo, onDone }) {
     const editor = useEditor(photo, camera);
 
     useEditorKeys(editor, camera);
-    useLeaveGuard(photo, onDone);
+    useLeaveGuard(photo, fromQueue, onDone);
     useSearchNotices(photo);
     useEffect(() => {
         preparer.favour(photo.id);
@@ -78,15 +78,6 @@ export default function Workspace({ photo, onDone }) {
                 />
             }
         >
-            {error && <Banner message={messageOf(error, NOT_DRAWN)} />}
-            {photo.step === 'undetected' && (
-                <Banner
-                    message="The search for faces failed."
-                    actionLabel="Retry"
-                    onAction={() => preparer.retry(photo.id)}
-                />
-            )}
-            {photo.downscaled && <Banner tone="info" message="This photo was reduced to 50 MP." />}
             <View style={styles.stage}>
                 {photo.preview && (
                     <View
@@ -107,6 +98,15 @@ export default function Workspace({ photo, onDone }) {
                 )}
                 <StageOverlay photo={photo} editor={editor} camera={camera} />
             </View>
+            {error && <Banner message={messageOf(error, NOT_DRAWN)} />}
+            {photo.step === 'undetected' && (
+                <Banner
+                    message="The search for faces failed."
+                    actionLabel="Retry"
+                    onAction={() => preparer.retry(photo.id)}
+                />
+            )}
+            {photo.downscaled && <Banner tone="info" message="This photo was reduced to 50 MP." />}
             {panel}
         </Page>
     );

@@ -1,42 +1,33 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
+import { withFacesOf } from '../../editing/edit';
 import editKey from '../../editing/editKey';
 import { useApp } from '../../state/AppContext';
 import { hasUnsavedEdits, isPrepared, isSaved } from '../../state/photos/status';
 import useAsk from '../useAsk';
 
 // Asks before any way of going back loses an edit. Discarding returns the photo to how it was when
-// the Editor opened, and a photo that was picked alone then leaves the app.
-export default function useLeaveGuard(photo, onSave) {
+// the Editor opened, and a photo that is in no queue then leaves the app.
+export default function useLeaveGuard(photo, fromQueue, onSave) {
     const navigation = useNavigation();
     const ask = useAsk();
     const { queue } = useApp().actions;
-    const [opened] = useState(photo);
-
-    // Faces that were found since are no edit of the user's, so they stay.
-    const original = opened.edit.faces.length
-        ? opened.edit
-        : {
-              ...opened.edit,
-              faces: photo.edit.faces.map((face) => ({
-                  ...face,
-                  enabled: true,
-                  styleOverride: null,
-              })),
-          };
+    const [opened] = useState(photo.edit);
 
     const leave = (action) => {
         navigation.dispatch(action);
-        if (photo.isSingle) {
+        if (!fromQueue) {
             queue.remove(({ id }) => id === photo.id);
         }
     };
 
     usePreventRemove(true, async ({ data: { action } }) => {
-        const isAtRisk = photo.isSingle
-            ? hasUnsavedEdits(photo)
-            : !isSaved(photo) && editKey(photo.edit) !== editKey(original);
-        if (!isAtRisk) {
+        const original = withFacesOf(opened, photo.edit);
+        const isAtRisk = fromQueue
+            ? !isSaved(photo) && editKey(photo.edit) !== editKey(original)
+            : hasUnsavedEdits(photo);
+        // Export's own buttons pop to a screen by name, and there the user has already chosen.
+        if (!isAtRisk || action.type === 'POP_TO') {
             return leave(action);
         }
         const answer = await ask({

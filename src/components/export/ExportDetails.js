@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { coversOf, facesStillCovered } from '../../editing/covers';
-import { stillCoveredNote } from '../../editing/wording';
+import { isWeak } from '../../editing/styles';
+import { stillCoveredNote, WEAK_STYLE } from '../../editing/wording';
 import { shared } from '../../styles/theme';
 import plural from '../../utilities/plural';
 import AppText from '../AppText';
@@ -26,7 +27,7 @@ export default function ExportDetails({ photo }) {
                     </AppText>
                 </View>
             </View>
-            {edit.regions.length > 0 && (
+            {edit.faces.length > 0 && edit.regions.length > 0 && (
                 <AppText variant="small">
                     {plural(edit.regions.length, 'region')} hidden by hand
                 </AppText>
@@ -35,6 +36,7 @@ export default function ExportDetails({ photo }) {
             {covers.length > 0 && photo.step === 'undetected' && (
                 <Banner message="The search for faces failed. Only what you drew is hidden." />
             )}
+            {covers.some(({ style }) => isWeak(style)) && <Banner message={WEAK_STYLE} />}
             {stillCovered.length > 0 && (
                 <Banner tone="info" message={stillCoveredNote(stillCovered)} />
             )}

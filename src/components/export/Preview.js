@@ -40,5 +40,5 @@ export default function Preview({ photo }) {
 }
 
 const styles = StyleSheet.create({
-    room: { flex: 1, minHeight: 130, overflow: 'hidden', backgroundColor: palette.charcoal },
+    room: { flex: 1, minHeight: '45%', overflow: 'hidden', backgroundColor: palette.charcoal },
 });

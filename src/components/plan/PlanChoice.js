@@ -1,5 +1,7 @@
+import mapValues from 'lodash/mapValues';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import input from '../../api/input';
 import PlanOption from './PlanOption';
 
 const KEY_STEPS = { ' ': 0, ArrowDown: 1, ArrowRight: 1, ArrowUp: -1, ArrowLeft: -1 };
@@ -9,15 +11,12 @@ export default function PlanChoice({ plans, chosenId, heldPlan, disabled, onChoo
     const options = useRef({});
     const choosable = plans.map(({ id }) => id).filter((id) => id !== heldPlan);
 
-    function onKeyDown(event, fromId) {
-        const step = KEY_STEPS[event.nativeEvent.key];
-        if (step !== undefined && !disabled) {
-            event.preventDefault();
+    const keysFrom = (fromId) =>
+        mapValues(KEY_STEPS, (step) => () => {
             const id = choosable.at((choosable.indexOf(fromId) + step) % choosable.length);
             onChoose(id);
             options.current[id].focus();
-        }
-    }
+        });
 
     return (
         <View role="radiogroup" aria-label="Plans" style={styles.group}>
@@ -32,7 +31,7 @@ export default function PlanChoice({ plans, chosenId, heldPlan, disabled, onChoo
                     held={plan.id === heldPlan}
                     disabled={disabled}
                     onPress={() => onChoose(plan.id)}
-                    onKeyDown={(event) => onKeyDown(event, plan.id)}
+                    {...(!disabled && plan.id !== heldPlan && input.keys(keysFrom(plan.id)))}
                 />
             ))}
         </View>

@@ -6,7 +6,7 @@ import AppText from '../AppText';
 import Unconfirmed from './Unconfirmed';
 
 // The free saves left: alone, beside one edit, or before a batch of `edits`. Subscribers see nothing.
-export default function SavesLeft({ editKey, hidesSomething, edits, style }) {
+export default function SavesLeft({ editKey, hidesSomething, edits }) {
     const { plan } = useApp();
     if (plan.unlocked) {
         return null;
@@ -15,7 +15,7 @@ export default function SavesLeft({ editKey, hidesSomething, edits, style }) {
     const edit = editKey ? { editKey, hidesSomething } : undefined;
     const { text, urgent } = describeSavesLeft(plan.quota, { edit, edits });
     return (
-        <View style={[styles.block, style]}>
+        <View style={styles.block}>
             <Unconfirmed />
             <AppText
                 variant="small"

@@ -1,8 +1,7 @@
-import { capitalize } from 'lodash';
+import capitalize from 'lodash/capitalize';
 import { memo } from 'react';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
-import { coversOf } from '../../editing/covers';
-import { isPrepared } from '../../state/photos/status';
+import { isPrepared, isSavedBare } from '../../state/photos/status';
 import { palette, shared } from '../../styles/theme';
 import plural from '../../utilities/plural';
 import AppText from '../AppText';
@@ -13,14 +12,14 @@ import usePicture from '../usePicture';
 const PIXELS = 240;
 const ICONS = { saved: 'check-circle', failed: 'alert-circle' };
 
-function detailsOf({ errorMessage, step, status, edit, downscaled }) {
+function detailsOf(photo) {
+    const { errorMessage, step, edit, downscaled } = photo;
     if (errorMessage || step !== 'detected') {
         return errorMessage;
     }
-    const isBare = status === 'saved' && !coversOf(edit).length;
     return [
         plural(edit.faces.length, 'face'),
-        isBare && 'nothing hidden',
+        isSavedBare(photo) && 'nothing hidden',
         downscaled && 'reduced to 50 MP',
     ]
         .filter(Boolean)
@@ -42,6 +41,9 @@ function QueueRow({ photo, number, isInView, onOpen }) {
             onPress={() => onOpen(photo)}
             style={[shared.card, shared.row, styles.row]}
         >
+            <AppText variant="small" style={styles.number}>
+                {number}
+            </AppText>
             <View style={[shared.centred, styles.thumb]}>
                 {uri && <Image source={{ uri }} style={StyleSheet.absoluteFill} />}
                 {!uri &&
@@ -70,6 +72,7 @@ export default memo(QueueRow);
 
 const styles = StyleSheet.create({
     row: { padding: 8, paddingRight: 12 },
+    number: { minWidth: 18, marginRight: -4, textAlign: 'center' },
     thumb: {
         width: 72,
         height: 72,

@@ -1,5 +1,6 @@
 import { ClipOp, Skia } from '@shopify/react-native-skia';
-import { isEqual, keyBy } from 'lodash';
+import isEqual from 'lodash/isEqual';
+import keyBy from 'lodash/keyBy';
 import graphics from '../../api/graphics';
 import { sizeOf, skRect } from '../../api/skia';
 import skiaPen from '../../api/skiaPen';

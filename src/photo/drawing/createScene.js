@@ -1,4 +1,4 @@
-import { pickBy } from 'lodash';
+import pickBy from 'lodash/pickBy';
 import { intersect, inflate, rectOf, roundOut } from '../../editing/geometry';
 import { visibleRect } from '../../editing/viewport';
 import { loadDetail } from '../files/loadImage';

@@ -17,16 +17,14 @@ export function batchCosts(photos, style) {
         );
 }
 
-// Owns `batch`: null, or the running or last run as { total, done, saved, bare, failed, end }.
-// `bare` counts saved photos with nothing hidden. `end` is null until the run ends as 'finished',
-// 'stopped', 'blocked' or 'denied'.
+// Owns `batch`: null, or the running or last run as { total, done, end }. `end` is null until the run
+// ends as 'finished', 'stopped', 'blocked' or 'denied'.
 export default function createBatch(store, queue, saver) {
     store.set({ batch: null });
     let interrupt = () => {};
     let running = null;
 
     const report = (changes) => store.set({ batch: { ...store.get().batch, ...changes } });
-    const count = (name) => report({ [name]: store.get().batch[name] + 1 });
 
     async function saveOne({ id, step, errorMessage }) {
         // A photo whose search failed may hold faces that nobody has seen.
@@ -35,19 +33,12 @@ export default function createBatch(store, queue, saver) {
             return 'failed';
         }
         const { defaultStyle, stripMetadata } = store.get().settings;
-        const edit = queue.edit(id, (current) => hideAllFaces(current, defaultStyle));
+        queue.edit(id, (current) => hideAllFaces(current, defaultStyle));
         if (queue.find(id).status === 'saved') {
-            return 'saved';
+            return 'done';
         }
         try {
-            const result = await saver.save(id, { stripMetadata });
-            if (result !== 'done') {
-                return result;
-            }
-            if (!costOf(edit).hidesSomething) {
-                count('bare');
-            }
-            return 'saved';
+            return await saver.save(id, { stripMetadata });
         } catch (error) {
             await queue.update(id, { errorMessage: messageOf(error, "Couldn't save this photo") });
             return 'failed';
@@ -68,8 +59,7 @@ export default function createBatch(store, queue, saver) {
             if (result === 'blocked' || result === 'denied') {
                 return result;
             }
-            count(result);
-            count('done');
+            report({ done: store.get().batch.done + 1 });
         }
         return 'finished';
     }
@@ -84,9 +74,7 @@ export default function createBatch(store, queue, saver) {
                 .all()
                 .filter((photo) => photo.status !== 'saved')
                 .map(({ id }) => id);
-            store.set({
-                batch: { total: ids.length, done: 0, saved: 0, bare: 0, failed: 0, end: null },
-            });
+            store.set({ batch: { total: ids.length, done: 0, end: null } });
             running = saveEach(ids, askToUpgrade).then((end) => report({ end }));
             await running;
         },

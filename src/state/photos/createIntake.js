@@ -1,4 +1,4 @@
-import { max } from 'lodash';
+import max from 'lodash/max';
 import { nanoid } from 'nanoid/non-secure';
 import detector from '../../api/detector';
 import picker from '../../api/picker';

@@ -17,10 +17,9 @@ export default function createSaver(queue, plan) {
         const photo = queue.find(id);
         const cost = costOf(photo.edit);
         try {
-            const isAllowed = await plan.spend(cost, async (charge) => {
-                await send(photo, coversOf(photo.edit), charge);
-                await queue.update(id, { savedKey: cost.editKey, errorMessage: null });
-            });
+            const isAllowed = await plan.spend(cost, (charge) =>
+                send(photo, coversOf(photo.edit), charge),
+            );
             return isAllowed ? 'done' : 'blocked';
         } catch (error) {
             if (error instanceof AccessDenied) {
@@ -39,8 +38,10 @@ export default function createSaver(queue, plan) {
                 }
                 onStart?.();
                 await savePhoto(photo, covers, { stripMetadata });
+                await queue.update(id, { savedKey: editKey(photo.edit), errorMessage: null });
             }),
 
+        // A cancelled sheet looks like a used one, so a shared photo still counts as unsaved.
         share: (id, { stripMetadata, onStart }) =>
             deliver(id, async (photo, covers, charge) => {
                 onStart();

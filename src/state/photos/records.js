@@ -1,4 +1,10 @@
-import { conforms, isArray, isBoolean, isFinite, isObject, isString, sortBy } from 'lodash';
+import conforms from 'lodash/conforms';
+import isArray from 'lodash/isArray';
+import isBoolean from 'lodash/isBoolean';
+import isFinite from 'lodash/isFinite';
+import isObject from 'lodash/isObject';
+import isString from 'lodash/isString';
+import sortBy from 'lodash/sortBy';
 import EMOJI from '../../../assets/emoji/emoji.json';
 import storage from '../../api/storage';
 import { newEdit } from '../../editing/edit';

@@ -1,3 +1,4 @@
+import { coversOf } from '../../editing/covers';
 import editKey from '../../editing/editKey';
 import { UNREADABLE } from '../../photo/files/failures';
 
@@ -11,6 +12,8 @@ export const isWaiting = ({ step }) => step === 'picked' || step === 'imported';
 export const isPrepared = ({ step }) => ['detected', 'undetected', 'unreadable'].includes(step);
 
 export const isSaved = ({ edit, savedKey }) => Boolean(savedKey) && savedKey === editKey(edit);
+
+export const isSavedBare = ({ status, edit }) => status === 'saved' && !coversOf(edit).length;
 
 export const hasUnsavedEdits = (photo) => photo.edit.undoStack.length > 0 && !isSaved(photo);
 

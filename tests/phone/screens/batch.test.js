@@ -6,7 +6,18 @@ import { keyOf } from '../../../src/state/photos/records';
 import { decode } from '../../support/photos';
 import { mlKit } from '../doubles/faceDetection';
 import { device } from '../doubles/files';
-import { editorReady, findText, launch, pick, press, relaunch, showStage, until } from '../driver';
+import {
+    button,
+    choose,
+    editorReady,
+    findText,
+    launch,
+    pick,
+    press,
+    relaunch,
+    showStage,
+    until,
+} from '../driver';
 import {
     chequers,
     faceNames,
@@ -106,4 +117,64 @@ test('one damaged record fails alone', async () => {
     await press('Blur all faces & save all');
     await findText('2 of 3 photos saved. 1 failed.');
     await expectSavedAndCovered(widths.slice(1));
+});
+
+describe('with a region added to the first of two photos', () => {
+    const MIDDLE = { x: 0.45, y: 0.45, w: 0.1, h: 0.1 };
+
+    beforeEach(async () => {
+        await pickWidths(widthsOf(2));
+        await press(/^Photo 1/);
+        await editorReady();
+        await press('Brush');
+        await press('Add region');
+        await press('Done');
+    });
+
+    test('Keep in queue saves nothing, and the batch then saves the region', async () => {
+        await press('Keep in queue');
+        await rowsBecome(['Photo 1, Edited, 1 face', 'Photo 2, Ready, 1 face']);
+        expect(device.saved).toEqual([]);
+        await press('Blur all faces & save all');
+        await findText('2 of 2 photos saved.');
+        const states = await Promise.all(
+            device.saved.map(({ bytes }) => statesIn(bytes, [MIDDLE])),
+        );
+        expect(states).toEqual([['covered'], ['bare']]);
+        await press('Finish');
+        await until(() => expect(device.files()).toEqual([]));
+    });
+
+    test('a share does not stand in for its save', async () => {
+        await press('Share');
+        await press('Finish');
+        await press('Blur all faces & save all');
+        await findText('2 of 2 photos saved.');
+        await expectSavedAndCovered(widthsOf(2));
+    });
+
+    test('Clear asks first, even after its save has failed', async () => {
+        await press('Keep in queue');
+        await rowsBecome(['Photo 1, Edited, 1 face', 'Photo 2, Ready, 1 face']);
+        device.libraryError = new Error('Refused');
+        await press('Blur all faces & save all');
+        await findText('0 of 2 photos saved. 2 failed.');
+        await press('Clear');
+        await choose('Keep editing');
+        expect(rows()).toHaveLength(2);
+    });
+});
+
+test('photos that were picked one by one stay in the queue when they are looked at', async () => {
+    for (const width of widthsOf(2)) {
+        await pickWidths([width]);
+        await editorReady();
+        await relaunch();
+    }
+    await press('Resume 2 unfinished photos');
+    await press(/^Photo 1/);
+    await editorReady();
+    await press('Back');
+    await until(() => button('Clear'));
+    expect(await storedPhotos()).toHaveLength(2);
 });

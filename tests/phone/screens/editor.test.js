@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { times } from 'lodash';
 import { mlKit } from '../doubles/faceDetection';
 import { device } from '../doubles/files';
@@ -11,6 +11,7 @@ import {
     faces,
     findText,
     launch,
+    onStage,
     open,
     pause,
     pick,
@@ -19,6 +20,7 @@ import {
     relaunch,
     save,
     showStage,
+    swipe,
     until,
 } from '../driver';
 import {
@@ -127,6 +129,23 @@ describe('Back from an unsaved edit', () => {
         expect(device.saved).toEqual([]);
     });
 
+    test('it still asks after a share, which may have been cancelled', async () => {
+        await openWith([LEFT, RIGHT]);
+        await perform(face(2));
+        await press('Done');
+        await press('Share');
+        await findText('Ready to share');
+        await press('Back');
+        await press('Back');
+        await choose('Keep editing');
+        expect(visibleFaces()).toEqual(['Face 2 of 2, right']);
+
+        await press('Done');
+        await press('Share');
+        await press('Finish');
+        await until(async () => expect(await storedPhotos()).toEqual([]));
+    });
+
     test('Save during the search, then Discard, opens no Export afterwards', async () => {
         mlKit.answer([LEFT]);
         const release = mlKit.hold();
@@ -157,6 +176,29 @@ describe('Back from an unsaved edit', () => {
         await editorReady();
         expect(screen.getByText('2 hidden · 0 visible')).toBeOnTheScreen();
     });
+});
+
+test("VoiceOver's double tap switches a face", async () => {
+    await openWith([LEFT, RIGHT]);
+    fireEvent(face(2), 'accessibilityTap');
+    await until(() => expect(visibleFaces()).toEqual(['Face 2 of 2, right']));
+});
+
+test('a box and a stroke drawn by touch are hidden in the saved file', async () => {
+    const at = (x, y) => onStage({ x: x * SIZE.width, y: y * SIZE.height }, SIZE);
+    await openWith([]);
+    await press('Brush');
+    await swipe([at(0.3, 0.6), at(0.2, 0.4), at(0.1, 0.3)]);
+    await press('Stroke', 'radio');
+    await swipe(times(9, (step) => at(0.7 + step / 40, 0.45)));
+    await findText('2 regions hidden');
+    const stroke = { ...RIGHT, y: 0.4, h: 0.1 };
+    const beside = { ...RIGHT, y: 0.6, h: 0.1 };
+    expect(await statesIn(await save(), [LEFT, stroke, beside])).toEqual([
+        'covered',
+        'covered',
+        'bare',
+    ]);
 });
 
 test('screen-reader actions add, move, resize and delete a region', async () => {
