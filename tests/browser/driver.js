@@ -64,14 +64,12 @@ async function drive(page) {
             return swipe(finger(-1), finger(1));
         },
 
-        // Photos are paths or buffers.
+        // Photos are all paths or all buffers.
         async pick(...photos) {
-            const files = await Promise.all(
-                photos.map(async (photo, index) => ({
-                    name: `photo-${index}.jpg`,
-                    mimeType: 'image/jpeg',
-                    buffer: Buffer.isBuffer(photo) ? photo : await readFile(photo),
-                })),
+            const files = photos.map((buffer, index) =>
+                Buffer.isBuffer(buffer)
+                    ? { name: `photo-${index}.jpg`, mimeType: 'image/jpeg', buffer }
+                    : buffer,
             );
             const chooser = page.waitForEvent('filechooser');
             await app.press('Add photos');
