@@ -3,8 +3,9 @@ import { FlipType } from 'expo-image-manipulator';
 import files from './files';
 import graphics from './graphics';
 import { crop, render, renderToFile } from './images/manipulate';
+import requireSize from './images/requireSize';
 import skiaCodec from './images/skiaCodec';
-import { scoped } from './skia';
+import { scoped, sizeOf } from './skia';
 import skiaPen from './skiaPen';
 
 const DETAIL_QUALITY = 0.95;
@@ -96,11 +97,12 @@ export default {
         return skiaCodec.decode(await bytesOfCopy(files.uri(name), options));
     },
 
-    // Decodes a JPEG or PNG, awaits `paint(pen)` with a pen on the picture, and encodes the result.
-    async repaint(name, { paint, ...options }) {
+    // Decodes a JPEG or PNG of this size, awaits `paint(pen)` with a pen on it, and encodes the result.
+    async repaint(name, { size, paint, ...options }) {
         const image = await skiaCodec.decode(await files.read(name));
         const surface = scoped((own) => {
-            const made = graphics.makeSurface(own(image).width(), image.height());
+            requireSize(sizeOf(own(image)), size);
+            const made = graphics.makeSurface(size.width, size.height);
             if (!made) {
                 throw new Error('There is no memory for the surface');
             }

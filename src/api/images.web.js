@@ -8,14 +8,19 @@ import { pixelFormat, sizeOf } from './skia';
 
 const HEIC_LANES = Math.min(4, navigator.hardwareConcurrency);
 
-let codec = startWorker('codec');
-
-function call(method, ...values) {
-    if (codec.hasStopped()) {
-        codec = startWorker('codec');
-    }
-    return codec.call(method, ...values);
+// Starts a worker, and returns the function that calls it. One that has died is started again.
+function keepWorker(name) {
+    let worker = startWorker(name);
+    return (method, ...values) => {
+        if (worker.hasStopped()) {
+            worker = startWorker(name);
+        }
+        return worker.call(method, ...values);
+    };
 }
+
+const call = keepWorker('codec');
+const callRepainter = keepWorker('repaint');
 
 // The HEIC decoder is fetched only when needed. Ending its workers is what frees its memory.
 async function decodeHeic(blob, reduceTo) {
@@ -53,7 +58,7 @@ async function record(paint) {
     const fills = [];
     const pixelsOf = memoize(fromSkia);
     await paint((outline, ink) =>
-        fills.push([outline, { ...ink, image: ink.image && pixelsOf(ink.image) }]),
+        fills.push({ outline, ink: { ...ink, image: ink.image && pixelsOf(ink.image) } }),
     );
     return fills;
 }
@@ -87,7 +92,7 @@ export default {
     async repaint(name, { paint, ...options }) {
         const blob = await files.blob(name);
         const recording = record(paint);
-        const repainting = call(
+        const repainting = callRepainter(
             'repaint',
             blob,
             proxy(() => recording),

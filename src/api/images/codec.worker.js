@@ -1,7 +1,6 @@
 // Decodes, scales and encodes with the browser's codecs. Every canvas is sRGB.
 import { expose, transfer } from 'comlink';
-import { withContext } from './canvas';
-import canvasPen from './canvasPen';
+import { bytesOf, withContext } from './canvas';
 
 const opened = new Map();
 let lastKey = 0;
@@ -29,12 +28,6 @@ function withDrawn(bitmap, rect, size, work) {
 
 const pixelsOf = (context) =>
     context.getImageData(0, 0, context.canvas.width, context.canvas.height).data;
-
-async function bytesOf(context, { mimeType, quality }) {
-    const blob = await context.canvas.convertToBlob({ type: mimeType, quality });
-    const bytes = new Uint8Array(await blob.arrayBuffer());
-    return transfer(bytes, [bytes.buffer]);
-}
 
 function turned(bitmap, { mirror, degrees }) {
     const { width, height } = bitmap;
@@ -91,17 +84,5 @@ expose({
         } finally {
             bitmap.close();
         }
-    },
-
-    async repaint(blob, getFills, options) {
-        const bitmap = await createImageBitmap(blob);
-        return withDrawn(bitmap, null, bitmap, async (context) => {
-            bitmap.close();
-            // A canvas puts off its drawing, which would then wait for the fills.
-            context.getImageData(0, 0, 1, 1);
-            const pen = canvasPen(context);
-            (await getFills()).forEach((fill) => pen(...fill));
-            return bytesOf(context, options);
-        });
     },
 });

@@ -1,4 +1,3 @@
-import { imageDimensionsFromData } from 'image-dimensions';
 import { customAlphabet } from 'nanoid/non-secure';
 import files from '../../api/files';
 import images from '../../api/images';
@@ -13,18 +12,13 @@ const QUALITY = 0.92;
 // A name tells nothing of the original, the time, or that anything was hidden.
 const randomName = customAlphabet('0123456789abcdefghijklmnopqrstuvwxyz', 10);
 
-async function encodeCovered(photo, covers) {
-    const encoded = await images.repaint(photo.sourceUri, {
+function encodeCovered(photo, covers) {
+    return images.repaint(photo.sourceUri, {
+        size: { width: photo.width, height: photo.height },
         mimeType: photo.mimeType,
         quality: QUALITY,
         paint: (pen) => withSource(photo, (source) => drawCovers(pen, source, covers)),
     });
-    // Covers were placed on a picture of this size. On any other they would miss.
-    const { width, height } = imageDimensionsFromData(encoded);
-    if (width !== photo.width || height !== photo.height) {
-        throw new Error('The working copy has changed size');
-    }
-    return encoded;
 }
 
 async function colourPartsOf({ sourceUri }) {
