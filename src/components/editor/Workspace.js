@@ -11,6 +11,7 @@ import IconButton from '../IconButton';
 import Page from '../Page';
 import BrushPanel from './BrushPanel';
 import FacesPanel from './FacesPanel';
+import FirstLook from './FirstLook';
 import Stage from './Stage';
 import StageOverlay from './StageOverlay';
 import StyleSheetPanel from './StyleSheetPanel';
@@ -79,6 +80,7 @@ export default function Workspace({ photo, fromQueue, onDone }) {
             }
         >
             <View style={styles.stage}>
+                {!isShown && !error && <FirstLook photo={photo} />}
                 {photo.preview && (
                     <View
                         testID="stage-room"

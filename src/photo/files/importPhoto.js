@@ -42,10 +42,13 @@ export function stagePhoto(id, pick) {
     });
 }
 
-async function openPicture(id, { format, size, turn, plain }) {
+async function openPicture(id, { format, size, turn, plain }, onShowable) {
     const name = pickedFileOf(id);
     if (plain) {
         await files.write(name, plain);
+    }
+    if (size && !isOversized(size) && !turn) {
+        onShowable?.(name);
     }
     const reduceTo = size && isOversized(size) && Math.max(...Object.values(workingSize(size)));
     try {
@@ -90,13 +93,14 @@ async function makeCopies(id, facts, picture) {
     return { sourceUri, ...size, mimeType, preview, downscaled, tagsName };
 }
 
-// Makes a staged photo's working copy and preview, and describes them in plain JSON.
-export function importPhoto(id) {
+// Makes a staged photo's working copy and preview, and describes them in plain JSON. Before that,
+// `onShowable` is given the picked file's name if it is upright and small enough to show as it is.
+export function importPhoto(id, onShowable) {
     return oneAtATime(() =>
         orForget(id, 'It may be too large for this device.', async () => {
             await requireFile(pickedFileOf(id));
             const facts = await inspect(await files.read(pickedFileOf(id)));
-            const picture = await openPicture(id, facts);
+            const picture = await openPicture(id, facts, onShowable);
             try {
                 return await makeCopies(id, facts, picture);
             } finally {

@@ -16,7 +16,8 @@ export default function createPreparer(queue) {
         // Stored first, so that the next launch knows if this is what killed the app.
         await queue.update(id, { step: 'importing' });
         try {
-            await queue.update(id, { ...(await importPhoto(id)), step: 'imported' });
+            const copies = await importPhoto(id, (firstLook) => queue.update(id, { firstLook }));
+            await queue.update(id, { ...copies, firstLook: undefined, step: 'imported' });
         } catch (error) {
             await queue.update(id, {
                 step: 'unreadable',

@@ -1,4 +1,5 @@
 // The files' part of the main job, through the real screens.
+import { fileURLToPath } from 'node:url';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import images from '../../../src/api/images';
@@ -8,6 +9,7 @@ import { mlKit } from '../doubles/faceDetection';
 import { device } from '../doubles/files';
 import {
     choose,
+    editorReady,
     findText,
     launch,
     open,
@@ -56,6 +58,15 @@ test('acceptance 6: a photo with GPS tags is saved without any, and no copy ling
 
     await press('Finish');
     await until(() => expect(device.files()).toEqual([]));
+});
+
+test('the picked file shows, uncached, until the stage has its copy', async () => {
+    await pick(await jpeg());
+    const { props } = await until(() => screen.getByTestId('expo-image'));
+    expect(props.cachePolicy).toBe('none');
+    expect(await decode(fileURLToPath(props.source.uri))).toMatchObject({ width: 320 });
+    await editorReady();
+    expect(screen.queryByTestId('expo-image')).toBeNull();
 });
 
 test('a discarded photo leaves no copy', async () => {

@@ -1,6 +1,7 @@
 // expo-image-manipulator, and the part of expo-image that decodes at a reduced size.
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { createElement } from 'react';
 import { device, platform, writeToCache } from './device';
 import { decode, encode, sharpOf, toBitmap } from './systemCodec';
 
@@ -99,7 +100,10 @@ export const ImageManipulator = {
 
 const IMAGE_CACHE = 'image_manager_disk_cache';
 
-export const ExpoImage = {
+// As a view it draws nothing, but keeps its props for tests to read.
+const ImageView = (props) => createElement('ExpoImage', { testID: 'expo-image', ...props });
+
+export const ExpoImage = Object.assign(ImageView, {
     // Leaves a copy in its disk cache.
     async loadAsync({ uri }, { maxWidth, maxHeight }) {
         const whole = await decodeFile(uri);
@@ -112,4 +116,4 @@ export const ExpoImage = {
         return true;
     },
     clearMemoryCache: async () => true,
-};
+});
