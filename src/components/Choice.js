@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
     tile: {
         flexGrow: 1,
         flexShrink: 1,
-        minWidth: 62,
+        minWidth: 54,
         paddingHorizontal: 6,
         paddingVertical: 4,
         borderRadius: 10,

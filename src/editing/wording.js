@@ -19,7 +19,7 @@ const STEP_NAMES = {
     allOff: 'all off',
 };
 
-export const WEAK_STYLE = 'Below intensity 5, subjects may stay recognisable';
+export const WEAK_STYLE = 'Below 5, the subject may stay recognisable';
 
 export function placeOf(bounds, size) {
     const { x, y } = centreOf(bounds);

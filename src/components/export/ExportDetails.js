@@ -36,7 +36,9 @@ export default function ExportDetails({ photo }) {
             {covers.length > 0 && photo.step === 'undetected' && (
                 <Banner message="The search for faces failed. Only what you drew is hidden." />
             )}
-            {covers.some(({ style }) => isWeak(style)) && <Banner message={WEAK_STYLE} />}
+            {covers.some(({ style }) => isWeak(style)) && (
+                <Banner message={`Low intensity. ${WEAK_STYLE}.`} />
+            )}
             {stillCovered.length > 0 && (
                 <Banner tone="info" message={stillCoveredNote(stillCovered)} />
             )}
