@@ -2,8 +2,8 @@
 import { AlphaType, Skia } from '@shopify/react-native-skia';
 import { pixelFormat, scoped } from '../../api/skia';
 import skiaPen, { ERASER } from '../../api/skiaPen';
-import { centreOf, clamp, rectAround, rectOf } from '../../editing/geometry';
-import outlineOf from './outlineOf';
+import { centreOf, clamp, inflate, overlaps, rectAround, rectOf } from '../../editing/geometry';
+import outlineOf, { reachOf } from './outlineOf';
 import { drawSource, drawWhole, frameOn, paintImage } from './pictures';
 
 // Summing is slow without a JIT, so Skia halves the samples until there are at most this many.
@@ -70,13 +70,14 @@ export default function averageCells(source, grid, masks, finest) {
     let down = samplesAlong(area.h / grid.height);
     let size = { width: grid.width * across, height: grid.height * down };
     const margin = SPREAD * Math.max(pixel, area.w / size.width, area.h / size.height);
+    const near = masks.filter((mask) => overlaps(reachOf(mask), inflate(crop, margin)));
 
     return scoped((own) => {
         let samples = own(
             paintImage(size, (canvas) => {
                 frameOn(canvas, area, size);
                 drawSource(canvas, source, crop);
-                masks.forEach((mask) => skiaPen(canvas)(outlineOf(mask, margin), ERASER));
+                near.forEach((mask) => skiaPen(canvas)(outlineOf(mask, margin), ERASER));
             }),
         );
         while (across * down > 1 && cells * across * down > MOST_SUMMED) {

@@ -47,9 +47,8 @@ export function drawCover(pen, source, cover, above) {
     } else {
         scoped((own) => {
             const grid = gridOver(crop, cellSize(cover, source));
-            const masks = above.filter((other) => overlaps(reachOf(other), reachOf(cover)));
             const isSmooth = type === 'blur';
-            const cells = own(averageCells(source, grid, masks, SAMPLES_A_CELL[type]));
+            const cells = own(averageCells(source, grid, above, SAMPLES_A_CELL[type]));
             const image = isSmooth ? own(blurCells(own, cells, grid)) : cells;
             pen(outlineOf(cover), { image, area: grid.area, isSmooth });
         });

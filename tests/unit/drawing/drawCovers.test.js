@@ -107,6 +107,17 @@ test('nothing under a black bar reaches the picture, whatever overlaps it', () =
     );
 });
 
+test.each(['blur', 'pixelate'])('a %s beside a black bar takes no colour from under it', (type) => {
+    const size = { width: 1000, height: 400 };
+    const cover = rect({ x: 100, y: 0, w: 401, h: 400 }, type, 10);
+    for (const gap of [0, 4, 8]) {
+        const bar = rect({ x: 501 + gap, y: 0, w: 100, h: 400 }, 'bar');
+        const secret = (x) => Array(3).fill(inside(bar)({ x: x + 0.5, y: 1 }) ? 255 : 0);
+        const { data } = covered(imageOf(size, secret), [cover, bar]);
+        expect([gap, data.some((level, at) => at % 4 < 3 && level > 0)]).toEqual([gap, false]);
+    }
+});
+
 test('a weak blur drawn over a strong one does not weaken it', () => {
     const photo = imageOf(SIZE, noise);
     const strong = rect({ x: 30, y: 20, w: 50, h: 50 }, 'blur', 10);
