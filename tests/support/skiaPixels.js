@@ -4,6 +4,7 @@ import skiaPen from '../../src/api/skiaPen';
 import { rectOf } from '../../src/editing/geometry';
 import drawCovers from '../../src/photo/drawing/drawCovers';
 import { drawWhole, paintImage } from '../../src/photo/drawing/pictures';
+import sealed from '../../src/photo/drawing/sealed';
 
 // An image whose pixel at (x, y) is `colourAt(x, y)`: premultiplied [r, g, b], with an optional alpha.
 export function imageOf(size, colourAt) {
@@ -26,12 +27,12 @@ export function pixelsOf(image) {
     return { ...size, data, at };
 }
 
-// The pixels of an image with covers drawn on it at full size.
+// The pixels of an image with covers drawn on it as an export draws them.
 export function covered(image, covers) {
     const size = sizeOf(image);
     const draw = (canvas) => {
         drawWhole(canvas, image, rectOf(size));
-        drawCovers(skiaPen(canvas), { ...size, image }, covers);
+        drawCovers(sealed(skiaPen(canvas)), { ...size, image }, covers);
     };
     return scoped((own) => pixelsOf(own(paintImage(size, draw))));
 }

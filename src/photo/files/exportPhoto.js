@@ -3,6 +3,7 @@ import files from '../../api/files';
 import images from '../../api/images';
 import drawCovers from '../drawing/drawCovers';
 import { withSource } from '../drawing/loadSource';
+import sealed from '../drawing/sealed';
 import { requireFile } from './failures';
 import { layoutOf } from './formats';
 import { extensionOf } from './places';
@@ -17,7 +18,7 @@ function encodeCovered(photo, covers) {
         size: { width: photo.width, height: photo.height },
         mimeType: photo.mimeType,
         quality: QUALITY,
-        paint: (pen) => withSource(photo, (source) => drawCovers(pen, source, covers)),
+        paint: (pen) => withSource(photo, (source) => drawCovers(sealed(pen), source, covers)),
     });
 }
 

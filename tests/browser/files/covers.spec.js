@@ -4,6 +4,7 @@ const { range } = require('lodash');
 const sharp = require('sharp');
 const { distanceToCover, regionCover } = require('../../../src/editing/covers');
 const { strokeAlong } = require('../../../src/editing/strokes');
+const { DEFAULT_STYLE } = require('../../../src/editing/styles');
 const any = require('../../support/arbitraries');
 const { decode } = require('../../support/photos');
 const { reopenWith } = require('../../support/storedEdit');
@@ -47,6 +48,18 @@ test('the saved file is the preview, for covers of every shape and style', async
         );
         expect(apart.length / PIXELS.length).toBeLessThan(0.002);
     }
+});
+
+test('a scribble in black leaves no pinhole where it crosses itself', async ({ app }) => {
+    await app.open(await photoOf(() => [255, 255, 255, 255]));
+    const line = fc.sample(any.point(SIZE), { seed: 1, numRuns: 40, unbiased: true });
+    const scribble = { ...strokeAlong(line, 12), styleOverride: { ...DEFAULT_STYLE, type: 'bar' } };
+    await reopenWith(app, [], [scribble]);
+    const saved = await decode(await app.save());
+    const cover = regionCover(scribble);
+    const inside = PIXELS.filter(([x, y]) => !distanceToCover({ x: x + 0.5, y: y + 0.5 }, cover));
+    expect(inside.length).toBeGreaterThan(10000);
+    expect(inside.filter((at) => saved.at(...at)[0] > 0)).toEqual([]);
 });
 
 test('no pixel of a checked, partly transparent photo shows inside a cover', async ({ app }) => {

@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 import { mean, range } from 'lodash';
 import graphics from '../../../src/api/graphics';
-import { cellSize, distanceToCover } from '../../../src/editing/covers';
+import { cellSize, distanceToCover, regionCover } from '../../../src/editing/covers';
 import { distanceToRect, inflate } from '../../../src/editing/geometry';
+import { strokeAlong } from '../../../src/editing/strokes';
 import * as any from '../../support/arbitraries';
 import { covered, imageOf, pointsOf } from '../../support/skiaPixels';
 
@@ -30,6 +31,19 @@ test('every pixel inside a cover is opaque, even on a transparent photo', () => 
         fc.property(any.cover(SIZE), (cover) => {
             const { at } = covered(clear, [cover]);
             expect(pointsOf(SIZE, inside(cover)).filter(([x, y]) => at(x, y)[3] < 255)).toEqual([]);
+        }),
+        RUNS,
+    );
+});
+
+test('a stroke that crosses itself leaves no pinhole', () => {
+    const white = imageOf(SIZE, () => [255, 255, 255]);
+    const scribble = fc.array(any.point(SIZE), { minLength: 8, maxLength: 10 });
+    fc.assert(
+        fc.property(scribble, any.number(4, 30), (line, width) => {
+            const cover = regionCover(strokeAlong(line, width), { type: 'bar' });
+            const { at } = covered(white, [cover]);
+            expect(pointsOf(SIZE, inside(cover)).filter(([x, y]) => at(x, y)[0] > 0)).toEqual([]);
         }),
         RUNS,
     );
