@@ -1,12 +1,8 @@
 import { Image } from 'expo-image';
 import { FlipType } from 'expo-image-manipulator';
 import files from './files';
-import graphics from './graphics';
 import { crop, render, renderToFile } from './images/manipulate';
-import requireSize from './images/requireSize';
 import skiaCodec from './images/skiaCodec';
-import { scoped, sizeOf } from './skia';
-import skiaPen from './skiaPen';
 
 const DETAIL_QUALITY = 0.95;
 
@@ -64,9 +60,6 @@ async function straightenReduced(uri, turn, longestSide) {
 }
 
 export default {
-    // A phone's CPU surface has no colour space: values pass through it, and need their profile.
-    convertsToSrgb: false,
-
     // Decodes a file, upright, with the system's codecs. `turn` is applied on top of the file's own
     // orientation. `reduceTo` is a longest side beyond which nothing will be asked of the picture.
     async open(name, { turn, reduceTo }) {
@@ -95,25 +88,5 @@ export default {
     async loadPart(name, rect, size, mimeType) {
         const options = { rect, size, mimeType, quality: DETAIL_QUALITY };
         return skiaCodec.decode(await bytesOfCopy(files.uri(name), options));
-    },
-
-    // Decodes a JPEG or PNG of this size, awaits `paint(pen)` with a pen on it, and encodes the result.
-    async repaint(name, { size, paint, ...options }) {
-        const image = await skiaCodec.decode(await files.read(name));
-        const surface = scoped((own) => {
-            requireSize(sizeOf(own(image)), size);
-            const made = graphics.makeSurface(size.width, size.height);
-            if (!made) {
-                throw new Error('There is no memory for the surface');
-            }
-            made.getCanvas().drawImage(image, 0, 0);
-            return made;
-        });
-        try {
-            await paint(skiaPen(surface.getCanvas()));
-            return await skiaCodec.encode(surface, options);
-        } finally {
-            surface.dispose();
-        }
     },
 };

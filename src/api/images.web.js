@@ -1,26 +1,14 @@
 // The browser's own codecs, in a worker: they are twice as fast as Skia's WebAssembly build.
-import { AlphaType, Skia } from '@shopify/react-native-skia';
-import { proxy, transfer } from 'comlink';
-import memoize from 'lodash/memoize';
+import { Skia } from '@shopify/react-native-skia';
+import { transfer } from 'comlink';
 import files from './files';
+import keepWorker from './images/keepWorker';
 import startWorker from './images/startWorker';
-import { pixelFormat, sizeOf } from './skia';
+import { pixelFormat } from './skia';
 
 const HEIC_LANES = Math.min(4, navigator.hardwareConcurrency);
 
-// Starts a worker, and returns the function that calls it. One that has died is started again.
-function keepWorker(name) {
-    let worker = startWorker(name);
-    return (method, ...values) => {
-        if (worker.hasStopped()) {
-            worker = startWorker(name);
-        }
-        return worker.call(method, ...values);
-    };
-}
-
 const call = keepWorker('codec');
-const callRepainter = keepWorker('repaint');
 
 // The HEIC decoder is fetched only when needed. Ending its workers is what frees its memory.
 async function decodeHeic(blob, reduceTo) {
@@ -48,24 +36,7 @@ function toSkia({ pixels, width, height }) {
     return image;
 }
 
-function fromSkia(image) {
-    const format = { ...pixelFormat(sizeOf(image)), alphaType: AlphaType.Unpremul };
-    return new ImageData(new Uint8ClampedArray(image.readPixels(0, 0, format)), format.width);
-}
-
-// What `paint` asks of a pen, in a form that a worker can be sent.
-async function record(paint) {
-    const fills = [];
-    const pixelsOf = memoize(fromSkia);
-    await paint((outline, ink) =>
-        fills.push({ outline, ink: { ...ink, image: ink.image && pixelsOf(ink.image) } }),
-    );
-    return fills;
-}
-
 export default {
-    convertsToSrgb: true,
-
     async open(name, { format, turn, reduceTo }) {
         const blob = await files.blob(name);
         const source = format === 'heic' ? await decodeHeic(blob, reduceTo) : blob;
@@ -86,19 +57,5 @@ export default {
 
     async loadPart(name, rect, size) {
         return toSkia(await call('decode', await files.blob(name), rect, size));
-    },
-
-    // The picture stays in the worker, which decodes it while the painting is recorded here.
-    async repaint(name, { paint, ...options }) {
-        const blob = await files.blob(name);
-        const recording = record(paint);
-        const repainting = callRepainter(
-            'repaint',
-            blob,
-            proxy(() => recording),
-            options,
-        );
-        const [, bytes] = await Promise.all([recording, repainting]);
-        return bytes;
     },
 };

@@ -3,7 +3,7 @@ import { intersect, inflate, rectOf, roundOut } from '../../editing/geometry';
 import { visibleRect } from '../../editing/viewport';
 import { loadDetail } from '../files/loadImage';
 import createLayer from './createLayer';
-import { paintPart } from './renderPicture';
+import paintPart from './paintPart';
 
 // A layer is sharp enough until the screen wants this much more from it.
 const SHARPNESS_SLACK = 1.15;

@@ -1,6 +1,6 @@
 import { customAlphabet } from 'nanoid/non-secure';
 import files from '../../api/files';
-import images from '../../api/images';
+import painter from '../../api/painter';
 import drawCovers from '../drawing/drawCovers';
 import { withSource } from '../drawing/loadSource';
 import sealed from '../drawing/sealed';
@@ -14,7 +14,7 @@ const QUALITY = 0.92;
 const randomName = customAlphabet('0123456789abcdefghijklmnopqrstuvwxyz', 10);
 
 function encodeCovered(photo, covers) {
-    return images.repaint(photo.sourceUri, {
+    return painter.repaint(photo.sourceUri, {
         size: { width: photo.width, height: photo.height },
         mimeType: photo.mimeType,
         quality: QUALITY,
@@ -23,7 +23,7 @@ function encodeCovered(photo, covers) {
 }
 
 async function colourPartsOf({ sourceUri }) {
-    if (images.convertsToSrgb) {
+    if (painter.convertsToSrgb) {
         return [];
     }
     const working = await files.read(sourceUri);

@@ -1,0 +1,31 @@
+import files from './files';
+import graphics from './graphics';
+import requireSize from './images/requireSize';
+import skiaCodec from './images/skiaCodec';
+import { scoped, sizeOf } from './skia';
+import skiaPen from './skiaPen';
+
+export default {
+    // A phone's CPU surface has no colour space: values pass through it, and need their profile.
+    convertsToSrgb: false,
+
+    // Decodes a JPEG or PNG of this size, awaits `paint(pen)` with a pen on it, and encodes the result.
+    async repaint(name, { size, paint, ...options }) {
+        const image = await skiaCodec.decode(await files.read(name));
+        const surface = scoped((own) => {
+            requireSize(sizeOf(own(image)), size);
+            const made = graphics.makeSurface(size.width, size.height);
+            if (!made) {
+                throw new Error('There is no memory for the surface');
+            }
+            made.getCanvas().drawImage(image, 0, 0);
+            return made;
+        });
+        try {
+            await paint(skiaPen(surface.getCanvas()));
+            return await skiaCodec.encode(surface, options);
+        } finally {
+            surface.dispose();
+        }
+    },
+};
