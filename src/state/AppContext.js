@@ -16,8 +16,17 @@ export function AppProvider({ children }) {
     return <AppContext value={app}>{loaded && children}</AppContext>;
 }
 
-// The app's state, with `actions` to change it.
-export function useApp() {
+// The part of the state that `select` picks, as in useApp((state) => state.settings). The component
+// renders again only when that part changes, so `select` must not build a new object or array.
+export function useApp(select) {
     const { store, actions } = useContext(AppContext);
-    return { ...useSyncExternalStore(store.subscribe, store.get), actions };
+    const selected = useSyncExternalStore(store.subscribe, () =>
+        select ? select(store.get()) : store.get(),
+    );
+    return select ? selected : { ...selected, actions };
+}
+
+// Everything that changes the state. It is the same object for as long as the app runs.
+export function useActions() {
+    return useContext(AppContext).actions;
 }

@@ -1,4 +1,5 @@
 import storage from '../api/storage';
+import reportError from '../utilities/reportError';
 
 // Owns `toast`, the passing message, and the writes that report their failure through it.
 export default function createNotices(store) {
@@ -14,11 +15,12 @@ export default function createNotices(store) {
         withdraw: (message) => store.get().toast?.message === message && dismiss(),
 
         // Never rejects: a failed write is shown, and the state in memory carries on.
-        async persist(key, data) {
+        async persist(record, data) {
             try {
-                await storage.write(key, data);
+                await (record.write ? record.write(data) : storage.write(record, data));
                 return true;
-            } catch {
+            } catch (error) {
+                reportError(error, 'storing a change');
                 toast("Couldn't store your changes. They last until the app closes.");
                 return false;
             }
