@@ -32,6 +32,6 @@ export default function facesFrom(photo, passes, results) {
     );
     return mergeBoxes(boxes, LEAST_CONFIDENCE)
         .filter((box) => overlaps(box, rectOf(photo.preview)))
-        .map((box) => ({ bounds: boundsOf(box, photo), confidence: box.confidence }))
+        .map((box) => ({ bounds: boundsOf(box, photo), angle: 0, confidence: box.confidence }))
         .filter(({ bounds }) => Math.min(bounds.w, bounds.h) >= MIN_SIDE);
 }

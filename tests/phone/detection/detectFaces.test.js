@@ -1,5 +1,7 @@
 import detector from '../../../src/api/detector';
-import detectFaces, { TIMEOUT_MS } from '../../../src/photo/detection/detectFaces';
+import detectFaces from '../../../src/photo/detection/detectFaces';
+import findFaceAt from '../../../src/photo/detection/findFaceAt';
+import { TIMEOUT_MS } from '../../../src/photo/detection/scanPasses';
 import { card, decode, sample, sampleAt } from '../../support/photos';
 import { grid, HARD_PHOTOS, inEllipse, portraits } from '../../support/portraits';
 import { mlKit } from '../doubles/faceDetection';
@@ -149,7 +151,7 @@ test('an answer that comes after the timeout starts no further pass', async () =
 
 test('photos searched at once each keep their own faces', async () => {
     const photos = [await open(sample(1), 'a'), await plain('b'), await open(sample(4), 'c')];
-    const found = await Promise.all(photos.map(detectFaces));
+    const found = await Promise.all(photos.map((photo) => detectFaces(photo)));
     expect(found.map(({ length }) => length)).toEqual([3, 0, 4]);
 });
 
@@ -158,4 +160,12 @@ test('a warm-up that fails is silent, and the search starts the detector again',
     mlKit.failToStart();
     await expect(detector.warmUp()).resolves.toBeUndefined();
     expect(await detectFaces(await open(sample(1)))).toHaveLength(3);
+});
+
+test('a close look finds the face at a point, and nothing beside it', async () => {
+    const { bytes, features } = await portraits(800, 600, [{ x: 300, y: 200, size: 40 }]);
+    const photo = await open(bytes);
+    const { bounds } = await findFaceAt(photo, { x: 305, y: 205 }, 60);
+    expect(features[0].every((point) => inEllipse(bounds, point))).toBe(true);
+    expect(await findFaceAt(photo, { x: 350, y: 200 }, 60)).toBeNull();
 });
