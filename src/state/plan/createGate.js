@@ -1,7 +1,15 @@
 import pLimit from 'p-limit';
 import pTimeout from 'p-timeout';
 import storage from '../../api/storage';
-import { giveBack, isQuota, NEW_QUOTA, pay, verdictFor, withoutPhoto } from '../../plans/quota';
+import {
+    giveBack,
+    isQuota,
+    NEW_QUOTA,
+    pay,
+    verdictFor,
+    withoutPhoto,
+    withRenamedEdits,
+} from '../../plans/quota';
 import { SECOND } from '../../utilities/durations';
 
 const KEY = 'quota';
@@ -77,6 +85,7 @@ export default function createGate(plan, notices, entitlement) {
     return {
         spend,
         forget: (photoId) => keep(withoutPhoto(plan.get().quota, photoId)),
+        renameEdits: (newKeys) => keep(withRenamedEdits(plan.get().quota, newKeys)),
 
         async load() {
             const quota = await storage.read(KEY).catch(() => null);

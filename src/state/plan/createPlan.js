@@ -20,6 +20,7 @@ export default function createPlan(store, notices) {
         ...createShop(plan, notices, entitlement),
         spend: gate.spend,
         forget: gate.forget,
+        renameEdits: gate.renameEdits,
         refresh: entitlement.refresh,
         now: entitlement.now,
 
