@@ -3,12 +3,20 @@ import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
 import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
+import orderFaces from './orderFaces';
 
-// An EditOp is { type, before, after }. Each side holds only what differs:
-// { globalStyle?, faces?: { id: fields }, regions?: { id: fields, or null when absent } }.
+// An undo step is { type, before, after }. Each side holds only what differs: any of the STYLES, and
+// for each of the LISTS { id: the item's changed fields, or null when the item is absent }.
 
 const MAX_STEPS = 100;
-const LISTS = ['faces', 'regions'];
+const STYLES = ['globalStyle', 'brushStyle'];
+
+// Each list, with the order that it is kept in.
+const LISTS = {
+    faces: orderFaces,
+    dismissed: (faces) => sortBy(faces, 'id'),
+    regions: (regions) => sortBy(regions, 'number'),
+};
 
 // What must be applied to the list `from` to reach `to`.
 function listChanges(from, to) {
@@ -28,8 +36,11 @@ function listChanges(from, to) {
 }
 
 function changesBetween(from, to) {
-    const changes = isEqual(from.globalStyle, to.globalStyle) ? {} : pick(to, 'globalStyle');
-    for (const list of LISTS) {
+    const changes = pick(
+        to,
+        STYLES.filter((name) => !isEqual(from[name], to[name])),
+    );
+    for (const list of Object.keys(LISTS).filter((name) => from[name] !== to[name])) {
         const changed = listChanges(from[list], to[list]);
         if (!isEmpty(changed)) {
             changes[list] = changed;
@@ -39,13 +50,13 @@ function changesBetween(from, to) {
 }
 
 function applyChanges(edit, changes) {
-    const next = { ...edit, ...pick(changes, 'globalStyle') };
-    for (const list of LISTS.filter((name) => changes[name])) {
+    const next = { ...edit, ...pick(changes, STYLES) };
+    for (const list of Object.keys(LISTS).filter((name) => changes[name])) {
         const items = keyBy(edit[list], 'id');
         for (const [id, fields] of Object.entries(changes[list])) {
             items[id] = fields && { ...items[id], ...fields };
         }
-        next[list] = sortBy(Object.values(items).filter(Boolean), 'number');
+        next[list] = LISTS[list](Object.values(items).filter(Boolean));
     }
     return next;
 }
@@ -57,23 +68,36 @@ export function record(edit, type, fields) {
     if (isEmpty(after)) {
         return edit;
     }
-    const op = { type, before: changesBetween(next, edit), after };
-    const undoStack = [...edit.undoStack, op].slice(-MAX_STEPS);
+    const step = { type, before: changesBetween(next, edit), after };
+    const undoStack = [...edit.undoStack, step].slice(-MAX_STEPS);
     return { ...applyChanges(edit, after), undoStack, redoStack: [] };
 }
 
-function travel(edit, from, to, side) {
-    const op = edit[from].at(-1);
-    if (!op) {
+// The ids of the faces and regions that a step changes.
+export const idsIn = (step) => Object.keys({ ...step.after.faces, ...step.after.regions });
+
+export const stepsOf = (edit) => [...edit.undoStack, ...edit.redoStack];
+
+// Changes a face as though `step`, which added it, had added it that way.
+export function amendAddedFace(edit, step, face) {
+    const after = { faces: { [face.id]: face } };
+    const undoStack = edit.undoStack.map((each) => (each === step ? { ...step, after } : each));
+    return { ...applyChanges(edit, after), undoStack };
+}
+
+// Applies one side of the newest step on the stack `from`, and moves the step to the stack `to`.
+function replayStep(edit, from, to, side) {
+    const step = edit[from].at(-1);
+    if (!step) {
         return edit;
     }
     return {
-        ...applyChanges(edit, op[side]),
+        ...applyChanges(edit, step[side]),
         [from]: edit[from].slice(0, -1),
-        [to]: [...edit[to], op],
+        [to]: [...edit[to], step],
     };
 }
 
-export const undo = (edit) => travel(edit, 'undoStack', 'redoStack', 'before');
+export const undo = (edit) => replayStep(edit, 'undoStack', 'redoStack', 'before');
 
-export const redo = (edit) => travel(edit, 'redoStack', 'undoStack', 'after');
+export const redo = (edit) => replayStep(edit, 'redoStack', 'undoStack', 'after');

@@ -19,7 +19,7 @@ function startsRow(row, face) {
 export default function orderFaces(faces) {
     const heads = faces.map((face) => ({ ...face.bounds, ...centreOf(face.bounds), face }));
     const rows = [];
-    for (const head of sortBy(heads, 'y', 'x')) {
+    for (const head of sortBy(heads, 'y', 'x', 'face.id')) {
         if (!rows.length || startsRow(rows.at(-1), head)) {
             rows.push([]);
         }

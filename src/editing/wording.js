@@ -46,6 +46,6 @@ export function faceCount({ faces, regions }) {
 
 export function stillCoveredNote(faces) {
     return faces.length === 1
-        ? `${nameOf(faces[0])} is off, but still covered`
+        ? 'A face is off, but still covered'
         : `${plural(faces.length, 'face')} are off, but still covered`;
 }

@@ -11,6 +11,11 @@ import useRegionCommands from './useRegionCommands';
 
 const DEFAULT_BRUSH_WIDTH = 32;
 
+const numbered = (edit) => ({
+    ...edit,
+    faces: edit.faces.map((face, index) => ({ ...face, number: index + 1 })),
+});
+
 // The Editor's mode and selection, and every command that its controls can give.
 export default function useEditor(photo, camera) {
     const { actions } = useApp();
@@ -22,11 +27,18 @@ export default function useEditor(photo, camera) {
     const [trialStyle, tryStyle] = useState(null);
 
     // While the slider is dragged, the screen shows a style that is not yet part of the edit.
-    const selected = edits.findTarget(photo.edit, selectedId);
+    const selected = useMemo(
+        () => edits.findTarget(numbered(photo.edit), selectedId),
+        [photo.edit, selectedId],
+    );
     const targetId = selected?.id;
     const edit = useMemo(
         () =>
-            trialStyle && isStyling ? edits.setStyle(photo.edit, trialStyle, targetId) : photo.edit,
+            numbered(
+                trialStyle && isStyling
+                    ? edits.setStyle(photo.edit, trialStyle, targetId)
+                    : photo.edit,
+            ),
         [photo.edit, trialStyle, isStyling, targetId],
     );
     const covers = useMemo(() => coversOf(edit), [edit]);
@@ -84,7 +96,7 @@ export default function useEditor(photo, camera) {
         setBrushWidth,
         tool: mode === 'faces' ? 'pan' : brush,
         selected,
-        selectedRegion: selected?.kind ? selected : null,
+        selectedRegion: selected && !edits.isFace(selected) ? selected : null,
         select,
         isStyling,
         setStyling,

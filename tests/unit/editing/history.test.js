@@ -86,5 +86,5 @@ test('faces are numbered along rows, though heads differ in height', () => {
 test('a face that is switched off under another region is reported', () => {
     const bounds = { x: 90, y: 0, w: 60, h: 70 };
     const edit = edits.addRegion(edits.setAllFaces(START, false), { kind: 'rect', bounds });
-    expect(facesStillCovered(edit.faces, coversOf(edit)).map(({ number }) => number)).toEqual([2]);
+    expect(facesStillCovered(edit.faces, coversOf(edit)).map(({ id }) => id)).toEqual(['face-2']);
 });
