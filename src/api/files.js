@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
 const SCRATCH = 'scratch';
@@ -6,6 +6,7 @@ const SCRATCH = 'scratch';
 // The picker and the manipulator leave copies in folders of their own. Neither cleans up.
 const LEFTOVERS = [SCRATCH, 'ImagePicker', 'ImageManipulator'];
 const NEARLY_FULL_BYTES = 100e6;
+const READ_BYTES = 4e6;
 
 // Everything lives in the cache, which no backup uploads. Names are relative to it, because an
 // update moves it on iOS.
@@ -24,6 +25,20 @@ function discard(entry) {
     }
 }
 
+// File.bytes() would hold the whole file twice in Android's Java heap, which can be under 200 MB.
+function bytesOf(file) {
+    const handle = file.open(FileMode.ReadOnly);
+    try {
+        const bytes = new Uint8Array(handle.size);
+        for (let at = 0; at < bytes.length; at += READ_BYTES) {
+            bytes.set(handle.readBytes(READ_BYTES), at);
+        }
+        return bytes;
+    } finally {
+        handle.close();
+    }
+}
+
 const files = {
     uri: (name) => fileAt(name).uri,
 
@@ -35,7 +50,17 @@ const files = {
     },
 
     async read(name) {
-        return fileAt(name).bytes();
+        return bytesOf(fileAt(name));
+    },
+
+    // Reads and deletes a file that the manipulator made.
+    async consume({ uri }) {
+        const file = new File(uri);
+        try {
+            return bytesOf(file);
+        } finally {
+            discard(file);
+        }
     },
 
     async write(name, bytes) {

@@ -26,14 +26,7 @@ function saveCopy(source, { rect, size, ...format }) {
     return renderToFile(source, edit, format);
 }
 
-async function bytesOfCopy(source, options) {
-    const copy = await saveCopy(source, options);
-    try {
-        return await copy.bytes();
-    } finally {
-        copy.delete();
-    }
-}
+const bytesOfCopy = async (source, options) => files.consume(await saveCopy(source, options));
 
 async function straighten(source, turn) {
     return render(source, (context) => {

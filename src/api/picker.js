@@ -3,6 +3,7 @@ import {
     getPendingResultAsync,
     launchImageLibraryAsync,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import UserError from '../utilities/UserError';
 import files from './files';
 
@@ -14,6 +15,13 @@ const ORIGINAL_BYTES = {
     preferredAssetRepresentationMode: 'current',
 };
 
+const ADD_ONLY = true;
+const UNLIMITED = 0;
+
+// Before Android 13 the picker may be the file browser, which knows no limit. Expo would drop the
+// extra photos without a word, so there the app takes them all and counts what it leaves out.
+const enforcesLimit = () => Platform.OS === 'ios' || Platform.Version >= 33;
+
 const picksOf = (result) => (result?.assets ?? []).map(({ uri }) => ({ uri }));
 
 async function launch(limit) {
@@ -22,7 +30,7 @@ async function launch(limit) {
             ...ORIGINAL_BYTES,
             allowsMultipleSelection: true,
             orderedSelection: true,
-            selectionLimit: limit,
+            selectionLimit: enforcesLimit() ? limit : UNLIMITED,
         });
     } catch (cause) {
         // One failed item rejects the whole selection, and orphans the copies made before it.
@@ -35,13 +43,19 @@ async function launch(limit) {
 }
 
 const picker = {
-    // The system picker needs no permission, so none is asked for. A refusal is still respected.
+    // Android takes the place out of a library photo for any app that may not read the library.
+    keepsLocation: Platform.OS !== 'android',
+
+    // Whether all access to photos is switched off. With "Add Photos Only", iOS denies reading too.
     async isDenied() {
-        return (await getMediaLibraryPermissionsAsync()).status === 'denied';
+        const reading = await getMediaLibraryPermissionsAsync();
+        const adding = await getMediaLibraryPermissionsAsync(ADD_ONLY);
+        return reading.status === 'denied' && !adding.granted;
     },
 
-    async pick(limit) {
-        if (await picker.isDenied()) {
+    // The system picker needs no permission, so it opens `evenIfDenied` once the user has been told.
+    async pick(limit, { evenIfDenied = false } = {}) {
+        if (!evenIfDenied && (await picker.isDenied())) {
             return { status: 'denied' };
         }
         const picks = picksOf(await launch(limit));

@@ -17,6 +17,8 @@ function chooseFiles() {
 }
 
 export default {
+    keepsLocation: true,
+
     async isDenied() {
         return false;
     },

@@ -1,8 +1,13 @@
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
+import picker from '../api/picker';
 import { palette, shared, TOUCH_TARGET } from '../styles/theme';
 import AppText from './AppText';
 
 const LABEL = 'Remove location & metadata';
+const REMOVED = 'No place, date or camera is saved';
+const KEPT = picker.keepsLocation
+    ? 'Place, date and camera are kept'
+    : 'Date and camera are kept. Android usually removes the place';
 
 export default function MetadataSwitch({ value, onChange }) {
     return (
@@ -14,11 +19,7 @@ export default function MetadataSwitch({ value, onChange }) {
                 onPress={() => onChange(!value)}
             >
                 <AppText variant="bold">{LABEL}</AppText>
-                <AppText variant="small">
-                    {value
-                        ? 'No place, date or camera is saved'
-                        : 'Place, date and camera are kept'}
-                </AppText>
+                <AppText variant="small">{value ? REMOVED : KEPT}</AppText>
             </Pressable>
             <Switch
                 aria-label={LABEL}

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import './doubles/device';
+import './doubles/storage';
 import './doubles/files';
 import './doubles/faceDetection';
 

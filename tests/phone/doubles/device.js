@@ -1,9 +1,4 @@
 // Doubles for the native modules that hold no photos.
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
-jest.mock('@react-native-async-storage/async-storage', () =>
-    require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
 jest.mock(
     'react-native-safe-area-context',
     () => require('react-native-safe-area-context/jest/mock').default,
@@ -23,5 +18,3 @@ beforeAll(() => {
     const { Skia } = require('@shopify/react-native-skia');
     Skia.Surface.Make = require('../../../src/api/graphics.web').default.makeSurface;
 });
-
-beforeEach(() => AsyncStorage.clear());

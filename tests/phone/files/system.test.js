@@ -43,7 +43,22 @@ describe('picking', () => {
         expect(device.files()).toEqual([]);
     });
 
-    test('keeps no more than the limit, and no copies of the rest', async () => {
+    test('works after adding to Photos was allowed, and on request after it was refused', async () => {
+        Object.assign(device, { addAccess: 'granted', selection: [jpeg] });
+        expect((await picker.pick(20)).status).toBe('picked');
+        device.addAccess = 'denied';
+        expect((await picker.pick(20)).status).toBe(isAndroid ? 'picked' : 'denied');
+        expect((await picker.pick(20, { evenIfDenied: true })).status).toBe('picked');
+    });
+
+    test('leaves the limit to the photo picker of Android 13', async () => {
+        jest.spyOn(Platform, 'Version', 'get').mockReturnValue(33);
+        device.selection = Array(5).fill(jpeg);
+        const { picks, dropped } = await picker.pick(3);
+        expect([picks.length, dropped]).toEqual([3, 0]);
+    });
+
+    test('counts what a file browser lets past the limit, and keeps no copies of it', async () => {
         device.selection = Array(5).fill(jpeg);
         const { picks, dropped } = await picker.pick(3);
         expect([picks.length, device.files().length, dropped]).toEqual([3, 3, isAndroid ? 2 : 0]);

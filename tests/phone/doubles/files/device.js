@@ -29,6 +29,7 @@ const fresh = () => ({
     settingsOpened: 0,
     openedUrls: [],
     diskFull: false,
+    javaHeapBytes: 192e6,
     // An Error for the library or the share sheet to reject with.
     libraryError: null,
     sheetError: null,

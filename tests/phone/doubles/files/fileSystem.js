@@ -1,8 +1,17 @@
-// expo-file-system: `bytes` and `move` are async, and `write`, `delete` and `list` are not.
+// expo-file-system: `bytes` and `move` are async, and `open`, `write`, `delete` and `list` are not.
 import fs from 'node:fs';
 import { basename, dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { startOnSharedThread } from '../sharedThread';
 import { CACHE, device, platform } from './device';
+
+export const FileMode = { ReadOnly: 'r' };
+
+function needJavaHeap(bytes) {
+    if (platform() === 'android' && bytes > device.javaHeapBytes) {
+        throw new Error(`java.lang.OutOfMemoryError: Failed to allocate ${bytes} bytes`);
+    }
+}
 
 class Entry {
     constructor(base, ...names) {
@@ -62,8 +71,28 @@ export class File extends Entry {
         return this.stats?.size ?? 0;
     }
 
+    // Kotlin's readBytes fills a buffer, and then copies it.
     async bytes() {
+        await startOnSharedThread();
+        needJavaHeap(2 * this.size);
         return new Uint8Array(fs.readFileSync(this.path));
+    }
+
+    open(mode) {
+        const descriptor = fs.openSync(this.path, mode);
+        device.unreleased += 1;
+        return {
+            size: this.size,
+            readBytes: (wanted) => {
+                const bytes = new Uint8Array(Math.min(wanted, this.size));
+                needJavaHeap(bytes.length);
+                return bytes.slice(0, fs.readSync(descriptor, bytes));
+            },
+            close() {
+                fs.closeSync(descriptor);
+                device.unreleased -= 1;
+            },
+        };
     }
 
     // A full disk leaves part of the file. iOS throws, and Android's channel just stops short.
@@ -76,6 +105,7 @@ export class File extends Entry {
     }
 
     async move(destination) {
+        await startOnSharedThread();
         if (destination.exists) {
             throw new Error('The destination already exists');
         }

@@ -2,6 +2,7 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { createElement } from 'react';
+import { startOnSharedThread } from '../sharedThread';
 import { device, platform, writeToCache } from './device';
 import { decode, encode, sharpOf, toBitmap } from './systemCodec';
 
@@ -38,6 +39,7 @@ class ImageRef extends SharedObject {
 
     // The default is JPEG whatever the source was, and the folder is never cleaned.
     async saveAsync({ format = SaveFormat.JPEG, compress = 1 } = {}) {
+        await startOnSharedThread();
         const { width, height } = this;
         const bytes = await encode(this.held, format, compress);
         const extension = format === SaveFormat.PNG ? '.png' : '.jpg';
@@ -77,6 +79,7 @@ class Context extends SharedObject {
     }
 
     async renderAsync() {
+        await startOnSharedThread();
         return new ImageRef(await this.held);
     }
 }
@@ -106,6 +109,7 @@ const ImageView = (props) => createElement('ExpoImage', { testID: 'expo-image', 
 export const ExpoImage = Object.assign(ImageView, {
     // Leaves a copy in its disk cache.
     async loadAsync({ uri }, { maxWidth, maxHeight }) {
+        await startOnSharedThread();
         const whole = await decodeFile(uri);
         writeToCache(IMAGE_CACHE, '', readFileSync(fileURLToPath(uri)));
         const reduced = sharpOf(whole).resize(maxWidth, maxHeight, { fit: 'inside' });

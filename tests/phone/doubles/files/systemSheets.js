@@ -2,6 +2,7 @@
 import { readFileSync } from 'node:fs';
 import { basename, extname } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { startOnSharedThread } from '../sharedThread';
 import { device, platform, writeToCache } from './device';
 
 const permission = (access) => ({
@@ -9,6 +10,17 @@ const permission = (access) => ({
     granted: access === 'granted' || access === 'limited',
     canAskAgain: access !== 'denied',
 });
+
+const isAndroidFrom = (level) =>
+    platform() === 'android' && require('react-native').Platform.Version >= level;
+
+// iOS has one setting for both. "None" and "Add Photos Only" each deny reading.
+function readAccess() {
+    const isDecided = platform() === 'ios' && device.addAccess !== 'undetermined';
+    return isDecided && device.readAccess === 'undetermined' ? 'denied' : device.readAccess;
+}
+
+const getPermissions = async (writeOnly) => permission(writeOnly ? device.addAccess : readAccess());
 
 const fileAt = (uri) => ({ name: basename(uri), bytes: readFileSync(fileURLToPath(uri)) });
 
@@ -25,15 +37,17 @@ function copyIn(selection) {
 }
 
 export const imagePicker = {
-    getMediaLibraryPermissionsAsync: async () => permission(device.readAccess),
+    getMediaLibraryPermissionsAsync: getPermissions,
 
-    // Only iOS can be relied on to enforce the limit.
+    // No more than the limit ever arrives, and 0 is no limit. A photo picker stops the user there.
+    // Old Android's file browser does not, and ImageLibraryContract.kt drops the rest silently.
     async launchImageLibraryAsync(options) {
+        await startOnSharedThread();
         if (options.quality !== 1 || options.preferredAssetRepresentationMode !== 'current') {
             throw new Error('With these options the picker would re-encode the photos');
         }
         const limit = options.allowsMultipleSelection ? options.selectionLimit : 1;
-        return copyIn(device.selection.slice(0, platform() === 'ios' ? limit : undefined));
+        return copyIn(device.selection.slice(0, limit || undefined));
     },
 
     async getPendingResultAsync() {
@@ -43,8 +57,7 @@ export const imagePicker = {
 };
 
 export const mediaLibrary = {
-    getPermissionsAsync: async (writeOnly) =>
-        permission(writeOnly ? device.addAccess : device.readAccess),
+    getPermissionsAsync: getPermissions,
 
     async requestPermissionsAsync(writeOnly) {
         if (!writeOnly) {
@@ -60,9 +73,8 @@ export const mediaLibrary = {
     Asset: {
         // Never prompts. Android needs no permission from 11 on.
         async create(uri) {
-            const isFree =
-                platform() === 'android' && require('react-native').Platform.Version >= 30;
-            if (device.addAccess !== 'granted' && !isFree) {
+            await startOnSharedThread();
+            if (device.addAccess !== 'granted' && !isAndroidFrom(30)) {
                 throw new Error('Missing permission to add photos');
             }
             if (device.libraryError || !['.jpg', '.jpeg', '.png'].includes(extname(uri))) {
@@ -79,6 +91,7 @@ let isSheetOpen = false;
 export const sharing = {
     // Cancelling and sending both resolve empty.
     async shareAsync(uri) {
+        await startOnSharedThread();
         if (device.sheetError || isSheetOpen) {
             throw device.sheetError ?? new Error('Another share request is being processed now.');
         }
