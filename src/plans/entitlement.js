@@ -6,11 +6,14 @@ const OFFLINE_TRUST = WEEK;
 export const NO_ENTITLEMENT = {
     active: false,
     plan: 'none',
+    price: null,
     expiresAt: null,
     lastCheckedAt: 0,
     phase: null,
     weeklyRenews: false,
+    nextCharge: null,
     pendingPlan: null,
+    lastChange: null,
 };
 
 export const isEntitlement = (value) =>
@@ -47,3 +50,25 @@ export const lapsesAt = ({ expiresAt, lastCheckedAt }) =>
 
 // A store does not end Weekly when Lifetime is bought: its owner has to.
 export const paysForBoth = ({ plan, weeklyRenews }) => plan === 'lifetime' && weeklyRenews;
+
+// Whether the store has sold a plan, or has it on order. Lifetime includes Weekly.
+export const hasOrAwaits = ({ active, plan, pendingPlan }, planId) =>
+    pendingPlan === planId || (active && [planId, 'lifetime'].includes(plan));
+
+// Whether the store's next answer may bring a plan that the app does not know of yet.
+export const awaitsStore = ({ status, entitlement, unanswered }) =>
+    status === 'unconfirmed' || Boolean(entitlement.pendingPlan || unanswered);
+
+// Whether a plan was bought between two states, each { entitlement, status }.
+export function isNewPlan(before, after) {
+    return after.status === 'lifetime'
+        ? before.entitlement.plan !== 'lifetime'
+        : before.status === 'free' && ['trial', 'renewing'].includes(after.status);
+}
+
+// What last happened to a plan. That a cancelled one has run out is known without the store.
+export function lastChangeOf({ plan, phase, expiresAt, lastChange }, status) {
+    return plan === 'weekly' && status === 'free'
+        ? { kind: phase === 'trial' ? 'trialEnded' : 'ended', plan, at: expiresAt }
+        : lastChange;
+}

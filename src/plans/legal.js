@@ -11,14 +11,18 @@ export const TERMS = {
         'Weekly renews every week at the price shown, until you cancel. A free trial, where ' +
         'one is offered, can be had once, and becomes a paid week unless you cancel before it ends.',
     Lifetime:
-        'Lifetime is one payment. Buying it does not cancel Weekly: if you have both, cancel ' +
-        'Weekly yourself.',
+        'Lifetime is one payment. Buying it does not cancel Weekly: if you have both, the app ' +
+        'offers to cancel Weekly in one tap.',
     Cancelling:
-        "Manage, in Settings, opens your store's subscription page. A cancelled plan works to " +
-        "the end of its period. This version's plans cost nothing, and are not listed there.",
+        "Manage, in Settings, opens the store's subscription page, where one tap cancels Weekly. " +
+        'It then works to the end of its week or trial, and can be resumed until then.',
+    'If a renewal fails':
+        'Weekly keeps working until the date that the app shows, and ends then unless the ' +
+        'payment is made. Cancelling in that time ends it at once.',
     'Without a connection':
-        'A plan works for up to 7 days after the store last confirmed it. After that it unlocks ' +
-        'again as soon as the store can be reached.',
+        'Weekly works to the end of the week or trial that the store last confirmed. Lifetime ' +
+        'works for 7 days after the store last confirmed it. After that, only free saves work ' +
+        'until the store can be reached. Your plan and your edits are kept.',
     'Check before you share':
         'No detector finds every face, and clothes or surroundings can identify a person. Look ' +
         'over each photo before you share it. Your original stays in your library, unchanged.',

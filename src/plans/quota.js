@@ -47,12 +47,6 @@ export const giveBack = (quota, editKey, verdict) =>
           }
         : quota;
 
-// `newKeys` is { old key: new key }.
-export const withRenamedEdits = (quota, newKeys) => ({
-    ...quota,
-    paidEdits: quota.paidEdits.map((key) => newKeys[key] ?? key),
-});
-
 export const withoutPhoto = (quota, photoId) => ({
     ...quota,
     paidEdits: quota.paidEdits.filter((key) => !key.startsWith(`${photoId}:`)),

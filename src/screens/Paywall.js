@@ -1,111 +1,65 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import AppText from '../components/AppText';
-import Banner from '../components/Banner';
-import IconButton from '../components/IconButton';
-import Page from '../components/Page';
-import PillButton from '../components/PillButton';
-import CancelWeeklyNotice from '../components/plan/CancelWeeklyNotice';
-import CheckoutBar from '../components/plan/CheckoutBar';
-import PaywallPitch from '../components/plan/PaywallPitch';
-import PlanChoice from '../components/plan/PlanChoice';
-import useCheckout from '../components/plan/useCheckout';
-import Progress from '../components/Progress';
+import { useEffect, useState } from 'react';
+import CancelWeeklyNotice from '../components/plan/paywall/CancelWeeklyNotice';
+import Offer from '../components/plan/paywall/Offer';
+import UnconfirmedNotice from '../components/plan/paywall/UnconfirmedNotice';
+import useStoreCheck from '../components/plan/useStoreCheck';
 import { paysForBoth } from '../plans/entitlement';
-import { describeNeed, describeUnconfirmed, NO_MONEY } from '../plans/wording';
-import { useApp } from '../state/AppContext';
-import { palette, shared } from '../styles/theme';
+import { useActions, useApp } from '../state/AppContext';
 
-// With less room than this, a fixed foot would hide the plans, so it scrolls with them.
-const ROOM_FOR_FOOT = 520;
-
-export default function Paywall({ navigation }) {
-    const { plan, actions } = useApp();
-    const checkout = useCheckout();
-    const focused = useIsFocused();
-
-    // Enlarged text makes the screen as good as shorter.
-    const { height, fontScale } = useWindowDimensions();
-    const room = height / fontScale;
-    const cramped = room < ROOM_FOR_FOOT;
-
-    const { heldPlan, gained } = checkout;
-    const mustCancel = gained && paysForBoth(plan.entitlement);
-
-    // Does nothing once the Paywall is on its way out, so a double tap closes one screen.
-    const close = () => navigation.isFocused() && navigation.goBack();
-
-    // It leaves when a plan arrives, however that came about, but not from under the Terms.
-    useEffect(() => {
-        if (gained && !mustCancel && focused) {
-            navigation.goBack();
-        }
-    }, [gained, mustCancel, focused, navigation]);
-
-    useEffect(() => actions.plan.paywallClosed, [actions.plan]);
-
-    const bar = !mustCancel && <CheckoutBar checkout={checkout} />;
-    const legalLink = (label, page) => (
-        <PillButton
-            kind="plain"
-            label={label}
-            onPress={() => navigation.navigate('Legal', { page })}
-        />
-    );
-
-    return (
-        <Page
-            title="Go unlimited"
-            action={<IconButton label="Close" icon="x" color={palette.white} onPress={close} />}
-            footer={!cramped && bar}
-        >
-            {mustCancel ? (
-                <CancelWeeklyNotice onManage={actions.plan.manage} onContinue={close} />
-            ) : (
-                <ScrollView>
-                    <PaywallPitch room={room} need={describeNeed(plan.quota, Boolean(heldPlan))} />
-                    <View style={[shared.column, styles.offer]}>
-                        {plan.status === 'unconfirmed' && (
-                            <Banner
-                                tone="info"
-                                message={`${describeUnconfirmed(plan.entitlement)} If you still have it, there is no need to buy it again.`}
-                            />
-                        )}
-                        {checkout.loading && (
-                            <View style={[shared.centred, styles.loading]}>
-                                <Progress label="Loading plans…" />
-                            </View>
-                        )}
-                        {checkout.plans && (
-                            <PlanChoice
-                                plans={checkout.plans}
-                                chosenId={checkout.chosen?.id}
-                                heldPlan={heldPlan}
-                                disabled={Boolean(plan.busy)}
-                                onChoose={checkout.choose}
-                            />
-                        )}
-                        <View>
-                            <AppText variant="small" style={styles.note}>
-                                {NO_MONEY}
-                            </AppText>
-                            <View style={[shared.row, styles.links]}>
-                                {legalLink('Terms', 'terms')}
-                                {legalLink('Privacy', 'privacy')}
-                            </View>
-                        </View>
-                    </View>
-                    {cramped && bar}
-                </ScrollView>
-            )}
-        </Page>
-    );
+// What the Paywall has to show, or null once the plan that it was opened for has arrived.
+// A Weekly subscriber who came by choice `isUpgrading`: only Lifetime ends that visit.
+function viewFor({ status, unlocked, entitlement }, isUpgrading) {
+    if (status === 'unconfirmed') {
+        return 'unconfirmed';
+    }
+    if (!unlocked) {
+        return 'offer';
+    }
+    if (isUpgrading && status !== 'lifetime') {
+        return 'upgrade';
+    }
+    return isUpgrading && paysForBoth(entitlement) ? 'cancelWeekly' : null;
 }
 
-const styles = StyleSheet.create({
-    offer: { paddingTop: 12, paddingBottom: 0 },
-    loading: { minHeight: 142, borderRadius: 10, backgroundColor: palette.offWhite },
-    note: { textAlign: 'center' },
-    links: { flexWrap: 'wrap', justifyContent: 'center' },
-});
+// `route.params.blocked` is the save that opened it, if one did: see useWithPaywall.js.
+export default function Paywall({ navigation, route }) {
+    const waiting = route.params?.blocked;
+    const photo = useApp((state) => state.photos.find(({ id }) => id === waiting?.photoId));
+    const blocked = waiting && { photo, count: waiting.count };
+
+    const hasWeekly = useApp(
+        ({ plan }) => plan.entitlement.plan === 'weekly' && plan.status !== 'free',
+    );
+    const [isUpgrading, setUpgrading] = useState(hasWeekly && !blocked);
+    const view = useApp((state) => viewFor(state.plan, isUpgrading));
+    if (isUpgrading && view === 'offer') {
+        setUpgrading(false);
+    }
+
+    // The last view stays while the Paywall slides away.
+    const [shown, setShown] = useState(view);
+    if (view && view !== shown) {
+        setShown(view);
+    }
+
+    // It leaves when a plan arrives, however that came about, but not from under the Terms.
+    const isFocused = useIsFocused();
+    useEffect(() => {
+        if (!view && isFocused) {
+            navigation.goBack();
+        }
+    }, [view, isFocused, navigation]);
+
+    const { paywallClosed } = useActions().plan;
+    useEffect(() => paywallClosed, [paywallClosed]);
+    useStoreCheck();
+
+    if (shown === 'cancelWeekly') {
+        return <CancelWeeklyNotice />;
+    }
+    if (shown === 'unconfirmed') {
+        return <UnconfirmedNotice blocked={blocked} />;
+    }
+    return <Offer blocked={blocked} heldPlan={shown === 'upgrade' ? 'weekly' : null} />;
+}

@@ -7,15 +7,16 @@ import PillButton from '../components/PillButton';
 import PlanSection from '../components/plan/PlanSection';
 import PrivacyStatement from '../components/plan/PrivacyStatement';
 import StylePicker from '../components/StylePicker';
-import { useApp } from '../state/AppContext';
+import { useActions, useApp } from '../state/AppContext';
 import { shared } from '../styles/theme';
 
 export default function Settings({ navigation }) {
-    const { settings, actions } = useApp();
-    const [trialStyle, tryStyle] = useState(null);
+    const settings = useApp((state) => state.settings);
+    const actions = useActions();
+    const [previewStyle, setPreviewStyle] = useState(null);
 
     function setDefaultStyle(defaultStyle) {
-        tryStyle(null);
+        setPreviewStyle(null);
         actions.settings.change({ defaultStyle });
     }
 
@@ -34,8 +35,8 @@ export default function Settings({ navigation }) {
                         Default style
                     </AppText>
                     <StylePicker
-                        style={trialStyle ?? settings.defaultStyle}
-                        onPreview={tryStyle}
+                        style={previewStyle ?? settings.defaultStyle}
+                        onPreview={setPreviewStyle}
                         onChange={setDefaultStyle}
                     />
                     <MetadataSwitch

@@ -1,43 +1,44 @@
 // The built-in store. It keeps an account as a real store would, and takes no money.
-import { CENTS, entitlementOf, mayHaveTrial, sell, TRIAL_DAYS } from './account';
+import { cancel, CENTS, fixPayment, resume, sell } from './account';
 import accountRecord from './accountRecord';
+import { chargesOf, entitlementOf, plansFor } from './answers';
 import BillingError from './BillingError';
-import subscriptionPage from './subscriptionPage';
+import createSignal from './createSignal';
 
 const PURCHASE_DELAY = 600;
 
-const priceOf = (planId) =>
-    (CENTS[planId] / 100).toLocaleString(undefined, { style: 'currency', currency: 'USD' });
+const changes = createSignal();
+const pageRequests = createSignal();
 
 const getEntitlement = async () => entitlementOf(await accountRecord.read());
 
+export const changeAccount = async (change) => entitlementOf(await accountRecord.update(change));
+
+// For a change that the app did not ask for, and so has to be told of.
+export const announceChange = async (change) => changes.send(await changeAccount(change));
+
+// What the store's own subscription page needs beyond the methods that every store has.
+export const storePage = {
+    onOpen: pageRequests.subscribe,
+    updatePaymentMethod: () => announceChange(fixPayment),
+};
+
 export default {
-    async getPlans() {
-        const noTrial = { trialDays: 0, trialText: null };
-        const trial = mayHaveTrial(await accountRecord.readForSale())
-            ? { trialDays: TRIAL_DAYS, trialText: `${TRIAL_DAYS}-day free trial` }
-            : noTrial;
-        return [
-            { id: 'weekly', title: 'Weekly', price: priceOf('weekly'), period: 'week', ...trial },
-            {
-                id: 'lifetime',
-                title: 'Lifetime',
-                price: priceOf('lifetime'),
-                period: null,
-                ...noTrial,
-            },
-        ];
-    },
+    getPlans: async () => plansFor(await accountRecord.readForSale()),
 
     async purchase(planId) {
         if (!Object.keys(CENTS).includes(planId)) {
             throw new BillingError('unknown-plan');
         }
         await new Promise((resolve) => setTimeout(resolve, PURCHASE_DELAY));
-        return entitlementOf(await accountRecord.update((account) => sell(account, planId)));
+        return changeAccount((account) => sell(account, planId));
     },
 
     restore: getEntitlement,
     getEntitlement,
-    openManage: () => subscriptionPage.open(),
+    openManage: async () => pageRequests.send(),
+    cancelSubscription: () => changeAccount(cancel),
+    resumeSubscription: () => changeAccount(resume),
+    getCharges: async () => chargesOf(await accountRecord.read()),
+    onChange: changes.subscribe,
 };

@@ -1,43 +1,39 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { paysForBoth } from '../../plans/entitlement';
-import {
-    AWAITING_APPROVAL,
-    CANCEL_WEEKLY,
-    describeStatus,
-    NO_MONEY,
-    NOTHING_TO_RESTORE,
-    STORE_UNAVAILABLE,
-} from '../../plans/wording';
-import { useApp } from '../../state/AppContext';
+import { describeStatus } from '../../plans/statusWording';
+import { useActions, useApp } from '../../state/AppContext';
 import { palette, shared } from '../../styles/theme';
 import AppText from '../AppText';
 import Banner from '../Banner';
 import PillButton from '../PillButton';
-import Progress from '../Progress';
+import LegalLinks from './LegalLinks';
+import PlanAlerts from './PlanAlerts';
+import PlanNews from './PlanNews';
+import RequestOutcome from './RequestOutcome';
 import { TestStorePanel } from './testStore/panel';
-import Unconfirmed from './Unconfirmed';
-import usePaywall from './usePaywall';
+import useStoreCheck from './useStoreCheck';
+import useStoreRequest from './useStoreRequest';
+
+// The alerts that the plan's own line already gives.
+const SAID_IN_DETAIL = ['grace', 'lastTrialDay'];
 
 // The subscription card in Settings.
 export default function PlanSection() {
-    const { plan, actions } = useApp();
-    const showPaywall = usePaywall();
-    const [restored, setRestored] = useState(null);
-    const { entitlement, status, busy } = plan;
+    const navigation = useNavigation();
+    const plan = useApp((state) => state.plan);
+    const { restore, manage } = useActions().plan;
+    const request = useStoreRequest();
     const { title, detail } = describeStatus(plan);
 
-    const restore = async () => {
-        setRestored(null);
-        setRestored(await actions.plan.restore());
-    };
-    const upgrade = () => {
-        setRestored(null);
-        showPaywall();
-    };
+    useStoreCheck();
+
+    function upgrade() {
+        request.clear();
+        navigation.navigate('Paywall');
+    }
 
     return (
-        <View style={shared.card}>
+        <View style={[shared.card, styles.card]}>
             <AppText role="heading" variant="bold">
                 Subscription
             </AppText>
@@ -45,24 +41,17 @@ export default function PlanSection() {
                 <AppText variant="title" style={plan.unlocked && styles.unlocked}>
                     {title}
                 </AppText>
-                {status !== 'grace' && <AppText>{detail}</AppText>}
+                {plan.status !== 'grace' && <AppText>{detail}</AppText>}
             </View>
 
-            {status === 'grace' && <Banner message={detail} />}
-            <Unconfirmed />
-            {paysForBoth(entitlement) && <Banner message={CANCEL_WEEKLY} />}
-            {entitlement.pendingPlan && <Banner tone="info" message={AWAITING_APPROVAL} />}
-            {restored === 'unavailable' && status !== 'unconfirmed' && (
-                <Banner message={STORE_UNAVAILABLE} actionLabel="Retry" onAction={restore} />
-            )}
-            {restored === 'nothing' && !plan.unlocked && (
-                <Banner tone="info" message={NOTHING_TO_RESTORE} />
-            )}
-            {busy && <Progress label="Waiting for the store…" />}
+            {plan.status === 'grace' && <Banner message={detail} />}
+            <PlanNews />
+            <PlanAlerts except={SAID_IN_DETAIL} outcome={request.outcome} />
+            <RequestOutcome {...request} />
 
-            {entitlement.plan !== 'lifetime' && (
+            {plan.entitlement.plan !== 'lifetime' && (
                 <PillButton
-                    kind={status === 'free' ? 'main' : 'outline'}
+                    kind={plan.status === 'free' ? 'main' : 'outline'}
                     label="Upgrade"
                     onPress={upgrade}
                 />
@@ -71,26 +60,25 @@ export default function PlanSection() {
                 <PillButton
                     kind="outline"
                     label="Restore"
-                    disabled={Boolean(busy)}
+                    disabled={plan.busy}
                     style={styles.button}
-                    onPress={restore}
+                    onPress={() => request.run(restore)}
                 />
                 <PillButton
-                    kind="outline"
+                    kind={plan.status === 'grace' ? 'main' : 'outline'}
                     label="Manage"
                     style={styles.button}
-                    onPress={actions.plan.manage}
+                    onPress={manage}
                 />
             </View>
-            <AppText variant="small">
-                {NO_MONEY} Its plans are not listed on the page that Manage opens.
-            </AppText>
+            <LegalLinks />
             {TestStorePanel && <TestStorePanel />}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
+    card: { paddingBottom: 2 },
     unlocked: { color: palette.deepRaspberry },
     buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
     button: { flexGrow: 1 },

@@ -1,35 +1,24 @@
-import { StyleSheet, View } from 'react-native';
+import { describePurchase } from '../../plans/statusWording';
 import { describeSavesLeft } from '../../plans/wording';
 import { useApp } from '../../state/AppContext';
-import { fonts, palette } from '../../styles/theme';
-import AppText from '../AppText';
-import Unconfirmed from './Unconfirmed';
+import PlanAlerts from './PlanAlerts';
+import PlanNews from './PlanNews';
+import PlanNote from './PlanNote';
 
-// The free saves left: alone, beside one edit, or before a batch of `edits`. Subscribers see nothing.
+// The free saves left, beside one edit or before a batch of `edits`. A subscriber sees only the
+// confirmation of a plan that was just bought, whose toast the save's own messages can cover.
 export default function SavesLeft({ editKey, hidesSomething, edits }) {
-    const { plan } = useApp();
+    const plan = useApp((state) => state.plan);
     if (plan.unlocked) {
-        return null;
+        return plan.justBought && <PlanNote text={describePurchase(plan)} />;
     }
 
     const edit = editKey ? { editKey, hidesSomething } : undefined;
-    const { text, urgent } = describeSavesLeft(plan.quota, { edit, edits });
     return (
-        <View style={styles.block}>
-            <Unconfirmed />
-            <AppText
-                variant="small"
-                aria-live="polite"
-                style={[styles.line, urgent && styles.urgent]}
-            >
-                {text}
-            </AppText>
-        </View>
+        <>
+            <PlanNews />
+            <PlanAlerts />
+            <PlanNote {...describeSavesLeft(plan.quota, { edit, edits })} />
+        </>
     );
 }
-
-const styles = StyleSheet.create({
-    block: { alignSelf: 'stretch', gap: 8 },
-    line: { textAlign: 'center' },
-    urgent: { fontFamily: fonts.bold, color: palette.deepRaspberry },
-});

@@ -1,26 +1,37 @@
 import pTimeout from 'p-timeout';
 import BillingService from '../../api/BillingService';
 import clock from '../../api/clock';
-import storage from '../../api/storage';
 import {
+    hasOrAwaits,
     isEntitlement,
+    isNewPlan,
     lapsesAt,
+    lastChangeOf,
     NO_ENTITLEMENT,
     statusAt,
     unlocks,
 } from '../../plans/entitlement';
-import { isReading } from '../../plans/steadyTime';
+import { describePurchase } from '../../plans/statusWording';
 import { SECOND } from '../../utilities/durations';
+import reportError from '../../utilities/reportError';
 import createSteadyClock from './createSteadyClock';
+import { entitlementRecord } from './records';
+import reportStoreError from './reportStoreError';
 
-const KEY = 'entitlement';
 export const STORE_TIMEOUT = 15 * SECOND;
 
 const worthKeeping = ({ plan, pendingPlan }) => plan !== 'none' || Boolean(pendingPlan);
 
-// Keeps the store's last answer, and `status` and `unlocked` true to it as time passes.
-export default function createEntitlement(plan, notices) {
-    plan.set({ entitlement: NO_ENTITLEMENT, status: 'free', unlocked: false, checking: false });
+// Keeps the store's last answer, and what follows from it true as time passes.
+export default function createEntitlement(plan, notices, news) {
+    plan.set({
+        entitlement: NO_ENTITLEMENT,
+        status: 'free',
+        unlocked: false,
+        checking: false,
+        unreachable: false,
+        justBought: false,
+    });
 
     const steady = createSteadyClock();
     let cancelAlarm = () => {};
@@ -30,11 +41,19 @@ export default function createEntitlement(plan, notices) {
 
     // Judges the entitlement as of now, and sets an alarm for when it would lapse.
     function judge(answer = plan.get().entitlement) {
+        const before = plan.get();
         const reading = steady.read();
         const status = statusAt(answer, reading.time);
         const unlocked = unlocks(status);
         const entitlement = { ...answer, active: unlocked };
-        plan.set({ entitlement, status, unlocked });
+        plan.set({
+            entitlement,
+            status,
+            unlocked,
+            now: reading.time,
+            news: news.unlessTold(lastChangeOf(entitlement, status)),
+            justBought: before.justBought && status === before.status,
+        });
 
         cancelAlarm();
         if (unlocked && !stopped) {
@@ -43,24 +62,33 @@ export default function createEntitlement(plan, notices) {
         return { entitlement, reading };
     }
 
-    // The same, and notes the time for the next launch. Failing to is no news to the user.
+    // The same, and notes the time for the next launch.
     function review() {
-        const record = judge();
-        if (worthKeeping(record.entitlement)) {
-            storage.write(KEY, record).catch(() => {});
+        const judged = judge();
+        if (worthKeeping(judged.entitlement)) {
+            entitlementRecord.write(judged).catch((error) => reportError(error, 'noting the time'));
         }
     }
 
+    // Every answer comes through here, so a purchase is confirmed however late it arrives.
     async function take(answer) {
         if (!isEntitlement(answer)) {
             throw new Error('The store sent something other than an entitlement');
         }
-        const before = plan.get().entitlement;
+        const before = plan.get();
         answersTaken += 1;
         steady.setTo(answer.lastCheckedAt);
-        const record = judge(answer);
-        if (!stopped && [before, answer].some(worthKeeping)) {
-            await notices.persist(KEY, record);
+        const judged = judge(answer);
+        plan.set({ unreachable: false });
+        if (before.unanswered && hasOrAwaits(answer, before.unanswered)) {
+            plan.set({ unanswered: null });
+        }
+        if (isNewPlan(before, plan.get())) {
+            plan.set({ justBought: true });
+            notices.toast(describePurchase(plan.get()));
+        }
+        if (!stopped && [before.entitlement, answer].some(worthKeeping)) {
+            await notices.persist(entitlementRecord, judged);
         }
     }
 
@@ -69,12 +97,14 @@ export default function createEntitlement(plan, notices) {
         try {
             const answer = await pTimeout(BillingService.getEntitlement(), STORE_TIMEOUT);
 
-            // A purchase that finished meanwhile knows better.
+            // Any answer that came meanwhile is newer than this one.
             if (answersTaken === takenBefore) {
                 await take(answer);
             }
             return true;
-        } catch {
+        } catch (error) {
+            reportStoreError(error, 'checking the plan');
+            plan.set({ unreachable: answersTaken === takenBefore });
             return false;
         } finally {
             refreshing = null;
@@ -94,16 +124,24 @@ export default function createEntitlement(plan, notices) {
         refresh,
         review,
         take,
-        now: () => steady.read().time,
+
+        // Brings `now` up to date. A device that slept can be past the alarm without its ringing.
+        updateTime() {
+            const wasUnlocked = plan.get().unlocked;
+            judge();
+            if (wasUnlocked && !plan.get().unlocked) {
+                refresh();
+            }
+        },
 
         // A damaged record is dropped, since the store still knows what was bought.
         async load() {
             stopped = false;
-            const record = await storage.read(KEY).catch(() => null);
-            if (isEntitlement(record?.entitlement) && isReading(record.reading)) {
-                steady.resume(record.reading);
-                judge(record.entitlement);
+            const stored = await entitlementRecord.readOr(null);
+            if (stored) {
+                steady.resume(stored.reading);
             }
+            plan.set({ launchedAt: judge(stored?.entitlement).reading.time });
         },
 
         stop() {

@@ -1,18 +1,9 @@
 import pLimit from 'p-limit';
 import pTimeout from 'p-timeout';
-import storage from '../../api/storage';
-import {
-    giveBack,
-    isQuota,
-    NEW_QUOTA,
-    pay,
-    verdictFor,
-    withoutPhoto,
-    withRenamedEdits,
-} from '../../plans/quota';
+import { awaitsStore } from '../../plans/entitlement';
+import { giveBack, NEW_QUOTA, pay, verdictFor, withoutPhoto } from '../../plans/quota';
 import { SECOND } from '../../utilities/durations';
-
-const KEY = 'quota';
+import { quotaRecord } from './records';
 
 // How long a save waits for the store before it goes by what the app already knows.
 export const PATIENCE = 3 * SECOND;
@@ -29,7 +20,7 @@ export default function createGate(plan, notices, entitlement) {
     async function keep(quota) {
         if (quota !== plan.get().quota) {
             plan.set({ quota });
-            await notices.persist(KEY, quota);
+            await notices.persist(quotaRecord, quota);
         }
     }
 
@@ -38,8 +29,7 @@ export default function createGate(plan, notices, entitlement) {
     // Nobody is charged or turned away while the store may be about to say that they have paid.
     async function decide(edit) {
         entitlement.review();
-        const { status, checking, entitlement: known } = plan.get();
-        const inDoubt = checking || status === 'unconfirmed' || known.pendingPlan;
+        const inDoubt = plan.get().checking || awaitsStore(plan.get());
         if (inDoubt && ['due', 'blocked'].includes(verdictNow(edit))) {
             await pTimeout(entitlement.refresh(), PATIENCE, () => {});
         }
@@ -85,13 +75,9 @@ export default function createGate(plan, notices, entitlement) {
     return {
         spend,
         forget: (photoId) => keep(withoutPhoto(plan.get().quota, photoId)),
-        renameEdits: (newKeys) => keep(withRenamedEdits(plan.get().quota, newKeys)),
 
         async load() {
-            const quota = await storage.read(KEY).catch(() => null);
-            if (isQuota(quota)) {
-                plan.set({ quota });
-            }
+            plan.set({ quota: await quotaRecord.readOr(NEW_QUOTA) });
         },
     };
 }

@@ -1,65 +1,134 @@
 import pTimeout from 'p-timeout';
 import BillingService from '../../api/BillingService';
+import { hasOrAwaits } from '../../plans/entitlement';
+import {
+    describeMissedPurchase,
+    describeStatus,
+    WEEKLY_CANCELLED,
+} from '../../plans/statusWording';
+import { SECOND } from '../../utilities/durations';
+import reportError from '../../utilities/reportError';
 import { STORE_TIMEOUT } from './createEntitlement';
+import reportStoreError from './reportStoreError';
 
-// Buying and restoring. `busy` is 'purchase' or 'restore' while the store has one in hand.
+export const PURCHASE_TIMEOUT = 30 * SECOND;
+
+// Buying, restoring and cancelling. `busy` is true while the store has one of them in hand, and
+// `unanswered` is the plan whose purchase has timed out, until the store says what became of it.
+// Each request resolves with done, a key of OUTCOMES in statusWording.js, or busy for a second tap.
 export default function createShop(plan, notices, entitlement) {
-    plan.set({ busy: null });
+    plan.set({ busy: false, unanswered: null });
 
-    // Resolves with done, pending, nothing, cancelled, unavailable, or busy for a second tap.
-    async function deal(kind, call, outcomeOf) {
-        if (plan.get().busy) {
-            return 'busy';
-        }
-        plan.set({ busy: kind });
+    const oneAtATime =
+        (request) =>
+        async (...args) => {
+            if (plan.get().busy) {
+                return 'busy';
+            }
+            plan.set({ busy: true });
+            return request(...args).finally(() => plan.set({ busy: false }));
+        };
+
+    // Takes the entitlement that a call to the store resolves with, and names the outcome.
+    async function outcomeOf(call, whenAnswered) {
         try {
-            const answer = await call();
+            const answer = await call;
             await entitlement.take(answer);
-            return outcomeOf(answer);
+            return whenAnswered(answer);
         } catch (error) {
             if (error?.code === 'cancelled') {
                 return 'cancelled';
             }
+            reportStoreError(error, 'asking the store');
 
-            // The sale may have gone through, and only its answer been lost.
+            // The store may have done it, and only its answer been lost.
             entitlement.refresh();
             return 'unavailable';
-        } finally {
-            plan.set({ busy: null });
         }
     }
 
-    function done(message) {
-        notices.toast(message);
+    const inTime = (call) => pTimeout(call, STORE_TIMEOUT);
+
+    function purchaseOutcome(planId, otherwise) {
+        const known = plan.get().entitlement;
+        if (!hasOrAwaits(known, planId)) {
+            return otherwise;
+        }
+        return known.pendingPlan === planId ? 'pending' : 'done';
+    }
+
+    // The buyer may still be typing into the store's own sheet, so a late answer counts too.
+    function stopWaitingFor(sale, planId) {
+        const outcome = purchaseOutcome(planId, 'unanswered');
+        if (outcome === 'unanswered') {
+            plan.set({ unanswered: planId });
+            entitlement.refresh();
+            sale.then((late) => {
+                if (plan.get().unanswered === planId) {
+                    plan.set({ unanswered: null });
+                    notices.toast(describeMissedPurchase(late));
+                }
+            });
+        }
+        return outcome;
+    }
+
+    // Nothing more is bought while an earlier purchase may have gone through.
+    async function purchase(planId) {
+        if (plan.get().unanswered) {
+            return 'unanswered';
+        }
+        const sale = outcomeOf(BillingService.purchase(planId), () =>
+            purchaseOutcome(planId, 'unavailable'),
+        );
+        return pTimeout(sale, PURCHASE_TIMEOUT, () => stopWaitingFor(sale, planId));
+    }
+
+    async function checkPurchase() {
+        const planId = plan.get().unanswered;
+        if (!(await entitlement.refresh())) {
+            return 'unavailable';
+        }
+        plan.set({ unanswered: null });
+        return purchaseOutcome(planId, 'notFound');
+    }
+
+    function restored({ active, pendingPlan }) {
+        if (pendingPlan) {
+            return 'stillPending';
+        }
+        if (!active) {
+            return 'nothing';
+        }
+        const { title, detail } = describeStatus(plan.get());
+        notices.toast(`Purchase restored: ${title}. ${detail}`);
+        return 'done';
+    }
+
+    // A cancelled Weekly shows its end date. Beside Lifetime there is none, so a toast says it.
+    function cancelled(answer) {
+        if (answer.plan !== 'weekly' && !answer.weeklyRenews) {
+            notices.toast(WEEKLY_CANCELLED);
+        }
         return 'done';
     }
 
     return {
-        getPlans: () => pTimeout(BillingService.getPlans(), STORE_TIMEOUT),
-
-        // It has no time limit, since the buyer may be typing into the store's own sheet.
-        purchase: (planId) =>
-            deal(
-                'purchase',
-                () => BillingService.purchase(planId),
-                ({ active, pendingPlan }) => {
-                    if (pendingPlan === planId) {
-                        return 'pending';
-                    }
-                    return active ? done('Unlimited saves are unlocked') : 'unavailable';
-                },
-            ),
-
-        restore: () =>
-            deal(
-                'restore',
-                () => pTimeout(BillingService.restore(), STORE_TIMEOUT),
-                ({ active }) => (active ? done('Purchase restored') : 'nothing'),
-            ),
+        getPlans: () => inTime(BillingService.getPlans()),
+        getCharges: () => inTime(BillingService.getCharges()),
+        purchase: oneAtATime(purchase),
+        checkPurchase: oneAtATime(checkPurchase),
+        confirm: oneAtATime(async () => ((await entitlement.refresh()) ? 'done' : 'unavailable')),
+        restore: oneAtATime(() => outcomeOf(inTime(BillingService.restore()), restored)),
+        cancel: oneAtATime(() => outcomeOf(inTime(BillingService.cancelSubscription()), cancelled)),
+        resume: oneAtATime(() =>
+            outcomeOf(inTime(BillingService.resumeSubscription()), () => 'done'),
+        ),
 
         manage: () =>
-            BillingService.openManage().catch(() =>
-                notices.toast("Couldn't open the store's subscription page"),
-            ),
+            BillingService.openManage().catch((error) => {
+                reportError(error, 'opening the subscription page');
+                notices.toast("Couldn't open the store's subscription page");
+            }),
     };
 }

@@ -1,17 +1,20 @@
 import { act, screen } from '@testing-library/react-native';
+import localStore from '../../../src/api/billing/localStore';
 import { testStore } from '../../../src/api/billing/testStore/controls';
-import storage from '../../../src/api/storage';
 import { NEW_QUOTA } from '../../../src/plans/quota';
+import { quotaRecord } from '../../../src/state/plan/records';
 import { card } from '../../support/photos';
 import { mlKit } from '../doubles/faceDetection';
 import { button, launch, open, press, until } from '../driver';
 
 export const atStore = (control, ...args) => act(() => testStore[control](...args));
 
-export const savesUsed = async () => (await storage.read('quota')).freeSavesUsed;
+export const charges = localStore.getCharges;
+
+export const savesUsed = async () => (await quotaRecord.read()).freeSavesUsed;
 
 export async function launchWithSavesUsed(freeSavesUsed) {
-    await storage.write('quota', { ...NEW_QUOTA, freeSavesUsed });
+    await quotaRecord.write({ ...NEW_QUOTA, freeSavesUsed });
     await launch();
 }
 

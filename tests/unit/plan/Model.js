@@ -75,8 +75,10 @@ export default class Model {
 
     happen(event) {
         const { pending, weekly } = this;
-        if (event === 'cancelWeekly' && weekly) {
+        if (event === 'cancel' && weekly) {
             weekly.renews = false;
+        } else if (event === 'resume' && weekly && !this.lifetime) {
+            weekly.renews = true;
         } else if (event === 'approvePending' || event === 'declinePending') {
             this.pending = null;
             if (pending && event === 'approvePending') {

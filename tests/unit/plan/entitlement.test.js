@@ -5,6 +5,7 @@ import { NO_ENTITLEMENT } from '../../../src/plans/entitlement';
 import { STORE_TIMEOUT } from '../../../src/state/plan/createEntitlement';
 import { DAY, WEEK } from '../../../src/utilities/durations';
 import {
+    charges,
     edit,
     freshDevice,
     launch,
@@ -33,9 +34,10 @@ async function expectLapseAfter(milliseconds, before, after) {
 describe('the store is asked', () => {
     test('at launch, without holding it up', async () => {
         await app.buy('lifetime');
+        app.kill();
         await testStore.refund();
         await testStore.setMode('slow');
-        app = await relaunch(app);
+        app = await launch();
         expect(app.state).toMatchObject({ status: 'lifetime', checking: true });
         await testStore.setMode('normal');
         await pass(0);
@@ -44,7 +46,7 @@ describe('the store is asked', () => {
 
     test('on return to the foreground', async () => {
         await app.buy('weekly');
-        await testStore.cancelWeekly();
+        await localStore.cancelSubscription();
         await app.foreground();
         expect(app.state.status).toBe('ending');
     });
@@ -144,7 +146,7 @@ describe('offline', () => {
 
 test('a wrong date on the device neither locks a subscriber out nor keeps one in', async () => {
     await app.buy('weekly');
-    await testStore.cancelWeekly();
+    await localStore.cancelSubscription();
     for (const error of [52 * WEEK, -104 * WEEK]) {
         await testStore.moveDeviceClock(error);
         await app.foreground();
@@ -167,8 +169,8 @@ describe('a purchase', () => {
         await pass(PURCHASE_DELAY - 1);
         app = await relaunch(app);
         await pass(DAY);
-        expect(app.state).toMatchObject({ status: 'free', busy: null });
-        expect(await testStore.charges()).toEqual([]);
+        expect(app.state).toMatchObject({ status: 'free', busy: false });
+        expect(await charges()).toEqual([]);
     });
 
     test('killed after the sale is there at the next launch', async () => {
@@ -178,7 +180,7 @@ describe('a purchase', () => {
         expect(app.state.status).toBe('free');
         app = await relaunch(app);
         expect(app.state.status).toBe('lifetime');
-        expect(await testStore.charges()).toHaveLength(1);
+        expect(await charges()).toHaveLength(1);
     });
 
     test('that fails after the sale is found at once', async () => {

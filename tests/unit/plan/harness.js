@@ -1,5 +1,6 @@
 // Runs the plan's state on the built-in store and fake timers, with no screens.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import localStore from '../../../src/api/billing/localStore';
 import { testStore } from '../../../src/api/billing/testStore/controls';
 import clock from '../../../src/api/clock';
 import lifecycle from '../../../src/api/lifecycle';
@@ -8,6 +9,9 @@ import createStore from '../../../src/state/createStore';
 import createPlan from '../../../src/state/plan/createPlan';
 
 export { testStore };
+
+// What the store has charged, also while the app cannot reach it.
+export const charges = localStore.getCharges;
 
 export const START = Date.UTC(2027, 0, 6, 12);
 export const PURCHASE_DELAY = 600;

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { storePage } from '../../../src/api/billing/localStore';
 import BillingService from '../../../src/api/BillingService';
 import { DAY, SECOND, WEEK } from '../../../src/utilities/durations';
-import { afterDelay, freshDevice, pass, testStore } from './harness';
+import { afterDelay, charges, freshDevice, pass, testStore } from './harness';
 import describeStoreContract from './storeContract';
 
 describeStoreContract('The built-in store', {
@@ -23,15 +24,15 @@ describe('the built-in store', () => {
         const { lastCheckedAt: start } = await buy('weekly');
         await pass(3 * DAY);
         const { lastCheckedAt: later } = await buy('lifetime');
-        expect(await testStore.charges()).toEqual([
-            { planId: 'weekly', cents: 299, at: start + 3 * DAY },
-            { planId: 'lifetime', cents: 1999, at: later },
+        expect(await charges()).toEqual([
+            { planId: 'weekly', price: expect.stringMatching(/2[.,]99/), at: start + 3 * DAY },
+            { planId: 'lifetime', price: expect.stringMatching(/19[.,]99/), at: later },
         ]);
     });
 
     test("gains no time when the device's date, its only clock, is set back", async () => {
         await buy('weekly');
-        await testStore.cancelWeekly();
+        await BillingService.cancelSubscription();
         await pass(2 * DAY);
 
         jest.setSystemTime(Date.now() - 52 * WEEK);
@@ -55,7 +56,7 @@ describe('the built-in store', () => {
         await expect(buy('lifetime')).rejects.toMatchObject({ code: 'unavailable' });
         AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
         expect(await BillingService.getEntitlement()).toMatchObject({ plan: 'weekly' });
-        expect(await testStore.charges()).toEqual([]);
+        expect(await charges()).toEqual([]);
     });
 
     test('with a damaged record, denies no purchase and can still sell', async () => {
@@ -63,6 +64,14 @@ describe('the built-in store', () => {
         await expect(BillingService.restore()).rejects.toMatchObject({ code: 'unavailable' });
         expect(await BillingService.getPlans()).toHaveLength(2);
         expect(await buy('lifetime')).toMatchObject({ plan: 'lifetime' });
+    });
+
+    test('opens its own page for Manage', async () => {
+        const open = jest.fn();
+        const stop = storePage.onOpen(open);
+        await BillingService.openManage();
+        stop();
+        expect(open).toHaveBeenCalledTimes(1);
     });
 
     test('when slow, answers after 8 seconds', async () => {

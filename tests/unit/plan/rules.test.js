@@ -1,8 +1,10 @@
 import * as fc from 'fast-check';
+import { formatDate, formatTimeLeft, MINUTE } from '../../../src/plans/dates';
 import { lapsesAt, NO_ENTITLEMENT, statusAt, unlocks } from '../../../src/plans/entitlement';
+import { describeOffer, describeTerms } from '../../../src/plans/offerWording';
 import { forecast, giveBack, NEW_QUOTA, pay, verdictFor } from '../../../src/plans/quota';
 import { nextReading } from '../../../src/plans/steadyTime';
-import { describeSavesLeft, describeTerms, formatDate } from '../../../src/plans/wording';
+import { describeSavesLeft } from '../../../src/plans/wording';
 import { DAY, WEEK } from '../../../src/utilities/durations';
 
 const CHECKED = Date.UTC(2027, 0, 6, 12);
@@ -115,4 +117,24 @@ test("the terms are made from the store's plan alone", () => {
     expect(describeTerms({ ...plan, period: null, trialDays: 0 }, CHECKED)).toBe(
         '4,50 € today, once. Nothing renews.',
     );
+});
+
+test.each([
+    [299, 1999, 'Cheaper after 7 weeks'],
+    [500, 2000, 'Cheaper after 5 weeks'],
+    [500, 499, 'Cheaper after 1 week'],
+])('at %i a week, Lifetime at %i is %s', (weekly, amount, words) => {
+    const lifetime = { period: null, amount };
+    expect(describeOffer(lifetime, [{ period: 'week', amount: weekly }, lifetime])).toBe(words);
+});
+
+test.each([
+    [3 * DAY - 1, '3 days'],
+    [2.5 * DAY, '2 days 12 hours'],
+    [DAY + 60 * MINUTE, '1 day 1 hour'],
+    [DAY - 1, '23 hours'],
+    [60 * MINUTE - 1, '59 minutes'],
+    [MINUTE - 1, 'less than a minute'],
+])('%i ms left is %s', (left, words) => {
+    expect(formatTimeLeft(left)).toBe(words);
 });

@@ -1,11 +1,11 @@
 // What the app relies on from any store (docs/billing.md). `sandbox` drives the store from outside:
-// reset(), passTime(ms), setMode(mode), charges(), and the events used below.
+// reset(), passTime(ms), setMode(mode), and the events used below.
 // `finish(promise)` runs whatever timers a purchase waits for.
 import { DAY, WEEK } from '../../../src/utilities/durations';
 
 export default function describeStoreContract(name, { store, sandbox, finish = (call) => call }) {
     const buy = (planId) => finish(store.purchase(planId));
-    const charged = async () => (await sandbox.charges()).map(({ planId }) => planId);
+    const charged = async () => (await store.getCharges()).map(({ planId }) => planId);
     const weeklyOffer = async () => (await store.getPlans()).find(({ id }) => id === 'weekly');
     const expectEntitlement = async (fields) =>
         expect(await store.getEntitlement()).toMatchObject(fields);
@@ -25,14 +25,17 @@ export default function describeStoreContract(name, { store, sandbox, finish = (
     describe(`${name} keeps the store contract`, () => {
         beforeEach(() => sandbox.reset());
 
-        test('it has the five methods', () => {
-            for (const method of 'getPlans purchase restore getEntitlement openManage'.split(' ')) {
-                expect(store[method]).toBeInstanceOf(Function);
-            }
+        test('it opens its subscription page', async () => {
+            await expect(store.openManage()).resolves.toBeUndefined();
         });
 
         test('it offers Weekly with a trial, then Lifetime, each with a price to show', async () => {
-            const shown = { title: expect.any(String), price: expect.stringMatching(/\d/) };
+            const shown = {
+                title: expect.any(String),
+                price: expect.stringMatching(/\d/),
+                amount: expect.any(Number),
+                trialUsed: false,
+            };
             const plans = await store.getPlans();
             expect(plans).toMatchObject([
                 { ...shown, id: 'weekly', period: 'week', trialText: expect.any(String) },
@@ -83,7 +86,7 @@ export default function describeStoreContract(name, { store, sandbox, finish = (
 
         test('a cancelled plan lasts to the end of its period, and is not charged again', async () => {
             const { expiresAt } = await reachPaidWeek();
-            await sandbox.cancelWeekly();
+            await store.cancelSubscription();
             await passUntil(expiresAt - 1);
             await expectEntitlement({ active: true, expiresAt, weeklyRenews: false });
             await sandbox.passTime(1);
@@ -91,12 +94,93 @@ export default function describeStoreContract(name, { store, sandbox, finish = (
             expect(await charged()).toEqual(['weekly']);
         });
 
+        test('it charges the price offered, on the date given, and lists the charge', async () => {
+            const [weekly, lifetime] = await store.getPlans();
+            const { price, nextCharge, expiresAt } = await buy('weekly');
+            expect([price, nextCharge]).toEqual([weekly.price, { price, at: expiresAt }]);
+            await passUntil(expiresAt + DAY);
+            expect(await buy('lifetime')).toMatchObject({
+                price: lifetime.price,
+                nextCharge: { price, at: expiresAt + WEEK },
+            });
+            expect(await store.getCharges()).toEqual([
+                { planId: 'weekly', price, at: expiresAt },
+                { planId: 'lifetime', price: lifetime.price, at: expect.any(Number) },
+            ]);
+        });
+
+        test('cancelling and resuming, even twice over, move no date and charge nothing', async () => {
+            const { expiresAt, nextCharge } = await buy('weekly');
+            const same = { active: true, phase: 'trial', expiresAt };
+            await store.cancelSubscription();
+            expect(await store.cancelSubscription()).toMatchObject({
+                ...same,
+                weeklyRenews: false,
+                nextCharge: null,
+            });
+            await sandbox.passTime(DAY);
+            await store.resumeSubscription();
+            expect(await store.resumeSubscription()).toMatchObject({
+                ...same,
+                weeklyRenews: true,
+                nextCharge,
+            });
+            expect(await charged()).toEqual([]);
+            await passUntil(expiresAt);
+            expect(await charged()).toEqual(['weekly']);
+        });
+
+        test('a plan that has ended cannot be resumed', async () => {
+            const { expiresAt } = await buy('weekly');
+            await store.cancelSubscription();
+            await passUntil(expiresAt);
+            expect(await store.resumeSubscription()).toMatchObject(NOTHING);
+            expect(await store.cancelSubscription()).toMatchObject(NOTHING);
+            expect(await charged()).toEqual([]);
+        });
+
+        test('cancelling in the grace period ends the plan, and the unpaid week is not taken', async () => {
+            await sandbox.failRenewals();
+            await passUntil((await buy('weekly')).expiresAt);
+            expect(await store.cancelSubscription()).toMatchObject(NOTHING);
+            await sandbox.fixPayment();
+            expect(await charged()).toEqual([]);
+        });
+
+        test('it says what last happened to a plan, and when, until the next sale', async () => {
+            const trial = await buy('weekly');
+            await passUntil(trial.expiresAt + DAY);
+            const change = (kind, at) => ({ lastChange: { kind, plan: 'weekly', at } });
+            await expectEntitlement(change('converted', trial.expiresAt));
+
+            const { expiresAt } = await store.cancelSubscription();
+            await passUntil(expiresAt + DAY);
+            await expectEntitlement(change('ended', expiresAt));
+            expect(await buy('lifetime')).toMatchObject({ lastChange: null });
+        });
+
+        test('it announces a change that the app did not ask for, until told to stop', async () => {
+            const listener = jest.fn();
+            const stop = store.onChange(listener);
+            await sandbox.setMode('pending');
+            await buy('lifetime');
+            await sandbox.approvePending();
+            stop();
+            await sandbox.refund();
+            expect(listener).toHaveBeenLastCalledWith(expect.objectContaining(LIFETIME));
+        });
+
         test('the trial is offered once: a returning customer pays from the first day', async () => {
             const { expiresAt } = await buy('weekly');
-            await sandbox.cancelWeekly();
+            await store.cancelSubscription();
             await passUntil(expiresAt);
+            await expectEntitlement({ lastChange: { kind: 'trialEnded', at: expiresAt } });
             expect(await charged()).toEqual([]);
-            expect(await weeklyOffer()).toMatchObject({ trialDays: 0, trialText: null });
+            expect(await weeklyOffer()).toMatchObject({
+                trialDays: 0,
+                trialText: null,
+                trialUsed: true,
+            });
             expect(await buy('weekly')).toMatchObject({ active: true, phase: 'paid' });
             expect(await charged()).toEqual(['weekly']);
         });
@@ -111,7 +195,7 @@ export default function describeStoreContract(name, { store, sandbox, finish = (
             await passUntil(grace.expiresAt - 1);
             await expectEntitlement({ active: true });
             await sandbox.passTime(1);
-            await expectEntitlement(NOTHING);
+            await expectEntitlement({ ...NOTHING, lastChange: { kind: 'unpaid' } });
             expect(await charged()).toEqual(['weekly']);
         });
 
@@ -146,7 +230,11 @@ export default function describeStoreContract(name, { store, sandbox, finish = (
                 await sandbox.setMode('pending');
                 await buy(planId);
                 await sandbox.declinePending();
-                await expectEntitlement({ ...NOTHING, pendingPlan: null });
+                await expectEntitlement({
+                    ...NOTHING,
+                    pendingPlan: null,
+                    lastChange: { kind: 'declined', plan: planId },
+                });
                 expect(await charged()).toEqual([]);
             });
 
@@ -162,14 +250,17 @@ export default function describeStoreContract(name, { store, sandbox, finish = (
             test('is undone by a refund', async () => {
                 await buy(planId);
                 await sandbox.refund();
-                expect(await store.restore()).toMatchObject(NOTHING);
+                expect(await store.restore()).toMatchObject({
+                    ...NOTHING,
+                    lastChange: { kind: 'refunded', plan: planId },
+                });
             });
         });
 
         test('Lifetime wins over Weekly, which renews until it is cancelled', async () => {
             await buy('weekly');
             expect(await buy('lifetime')).toMatchObject({ ...LIFETIME, weeklyRenews: true });
-            await sandbox.cancelWeekly();
+            await store.cancelSubscription();
             await sandbox.passTime(2 * WEEK);
             await expectEntitlement({ ...LIFETIME, weeklyRenews: false });
             expect(await charged()).toEqual(['lifetime']);
@@ -184,7 +275,10 @@ export default function describeStoreContract(name, { store, sandbox, finish = (
         test('an unreachable store rejects, and never answers that nothing is owned', async () => {
             await buy('lifetime');
             await sandbox.setMode('unavailable');
-            for (const method of ['getPlans', 'restore', 'getEntitlement']) {
+            for (const method of [
+                ...['getPlans', 'restore', 'getEntitlement', 'getCharges'],
+                ...['cancelSubscription', 'resumeSubscription'],
+            ]) {
                 await expect(store[method]()).rejects.toMatchObject({ code: 'unavailable' });
             }
         });

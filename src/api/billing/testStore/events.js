@@ -1,27 +1,30 @@
 // What can happen to an account outside the app. Each is a pure change to it.
-import { changeWeekly, NEW_ACCOUNT, sell } from '../account';
+import { endWeekly, fixPayment, NEW_ACCOUNT, noteChange, sell } from '../account';
 
 export default {
-    // There is no paid time to run out in a grace period, so cancelling then ends it at once.
-    cancelWeekly: (account) =>
-        account.weekly?.phase === 'grace'
-            ? { ...account, weekly: null }
-            : changeWeekly(account, { renews: false }),
-
     approvePending: (account) =>
         account.pending ? sell({ ...account, pending: null }, account.pending) : account,
 
-    declinePending: (account) => ({ ...account, pending: null }),
+    declinePending: (account) =>
+        account.pending
+            ? noteChange({ ...account, pending: null }, 'declined', account.pending)
+            : account,
 
     failRenewals: (account) => ({ ...account, cardDeclines: true }),
 
-    fixPayment: (account) => ({ ...account, cardDeclines: false }),
+    fixPayment,
 
-    expireWeekly: (account) => ({ ...account, weekly: null }),
+    expireWeekly: endWeekly,
 
     // Takes back the plan in force. A Weekly that ran beside Lifetime carries on.
-    refund: (account) =>
-        account.lifetime ? { ...account, lifetime: false } : { ...account, weekly: null },
+    refund(account) {
+        if (account.lifetime) {
+            return noteChange({ ...account, lifetime: false }, 'refunded', 'lifetime');
+        }
+        return account.weekly
+            ? noteChange({ ...account, weekly: null }, 'refunded', 'weekly')
+            : account;
+    },
 
     eraseAccount: () => NEW_ACCOUNT,
 };

@@ -1,31 +1,30 @@
 // The test controls' settings. They are stored, so that they outlast a reload or a restart.
-import storage from '../../storage';
+import isPlainObject from 'lodash/isPlainObject';
+import storedRecord from '../../storedRecord';
+import createSignal from '../createSignal';
 
-const KEY = 'testStore';
 const DEFAULTS = { mode: 'normal', timePassed: 0, deviceClockError: 0 };
 
+const record = storedRecord('testStore', { version: 1, isValid: isPlainObject });
+const moved = createSignal();
 let current = DEFAULTS;
-const listeners = new Set();
 
 function announce(next) {
     current = next;
-    [...listeners].forEach((listener) => listener());
+    moved.send();
 }
 
 export default {
     get: () => current,
 
     async load() {
-        announce({ ...DEFAULTS, ...(await storage.read(KEY).catch(() => null)) });
+        announce({ ...DEFAULTS, ...(await record.readOr(null)) });
     },
 
     async set(changes) {
         announce({ ...current, ...changes });
-        await storage.write(KEY, current);
+        await record.write(current);
     },
 
-    subscribe(listener) {
-        listeners.add(listener);
-        return () => listeners.delete(listener);
-    },
+    subscribe: moved.subscribe,
 };

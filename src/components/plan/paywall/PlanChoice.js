@@ -1,7 +1,8 @@
 import mapValues from 'lodash/mapValues';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import input from '../../api/input';
+import input from '../../../api/input';
+import { describeOffer } from '../../../plans/offerWording';
 import PlanOption from './PlanOption';
 
 const KEY_STEPS = { ' ': 0, ArrowDown: 1, ArrowRight: 1, ArrowUp: -1, ArrowLeft: -1 };
@@ -27,6 +28,7 @@ export default function PlanChoice({ plans, chosenId, heldPlan, disabled, onChoo
                         options.current[plan.id] = option;
                     }}
                     plan={plan}
+                    note={plan.id === heldPlan ? 'Your current plan' : describeOffer(plan, plans)}
                     checked={plan.id === chosenId}
                     held={plan.id === heldPlan}
                     disabled={disabled}

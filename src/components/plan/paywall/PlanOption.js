@@ -1,15 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { palette, shared } from '../../styles/theme';
-import AppText from '../AppText';
-import Icon from '../Icon';
-import Touchable from '../Touchable';
+import { palette, shared } from '../../../styles/theme';
+import AppText from '../../AppText';
+import Icon from '../../Icon';
+import Touchable from '../../Touchable';
 
 // One of getPlans()'s plans, as a radio. The billed price is the largest thing on it.
-export default function PlanOption({ plan, checked, held, disabled, ...props }) {
-    const { title, price, period, trialText } = plan;
+export default function PlanOption({ plan, note, checked, held, disabled, ...props }) {
+    const { title, price, period } = plan;
     const billing = period ? `a ${period}` : 'once';
-    const usualNote = period ? 'Cancel any time' : 'Yours for good';
-    const note = held ? 'Your current plan' : (trialText ?? usualNote);
 
     return (
         <Touchable

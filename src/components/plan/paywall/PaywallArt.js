@@ -1,7 +1,9 @@
 import { Image, StyleSheet, View } from 'react-native';
-import { palette, shared } from '../../styles/theme';
+import { palette, shared } from '../../../styles/theme';
+import BlockedPhoto from './BlockedPhoto';
 
-const MARK = require('../../../assets/icons/mark.png');
+const MARK = require('../../../../assets/icons/mark.png');
+const PHOTO_ROOM = { width: 230, height: 144 };
 
 // Prints fanned out from the middle, the outermost first so that the middle one lies on top.
 const PRINTS = [
@@ -19,19 +21,27 @@ const fanned = (place) => [
     { scale: 1 - Math.abs(place) * 0.12 },
 ];
 
-// Decoration: a hand of photos, each with its face hidden.
-export default function PaywallArt() {
+// A hand of prints, each with its face hidden, or the `photo` that waits to be saved.
+export default function PaywallArt({ photo }) {
     return (
-        <View aria-hidden style={[shared.centred, styles.stage]}>
+        <View aria-hidden={!photo} style={[shared.centred, styles.stage]}>
             <View style={styles.block} />
-            {PRINTS.map(({ place, color }) => (
-                <View
-                    key={place}
-                    style={[styles.print, { backgroundColor: color, transform: fanned(place) }]}
-                >
-                    <Image source={MARK} style={styles.portrait} />
-                </View>
-            ))}
+            {photo ? (
+                <BlockedPhoto photo={photo} room={PHOTO_ROOM} style={styles.frame} />
+            ) : (
+                PRINTS.map(({ place, color }) => (
+                    <View
+                        key={place}
+                        style={[
+                            styles.frame,
+                            styles.print,
+                            { backgroundColor: color, transform: fanned(place) },
+                        ]}
+                    >
+                        <Image source={MARK} style={styles.portrait} />
+                    </View>
+                ))
+            )}
         </View>
     );
 }
@@ -47,10 +57,8 @@ const styles = StyleSheet.create({
         backgroundColor: palette.mint,
         transform: [{ rotate: '-7deg' }],
     },
-    print: {
-        position: 'absolute',
-        width: 100,
-        height: 124,
+    print: { position: 'absolute', width: 100, height: 124 },
+    frame: {
         borderRadius: 20,
         borderWidth: 4,
         borderColor: palette.white,

@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+import { describeWaiting } from '../../../plans/offerWording';
+import { palette, shared } from '../../../styles/theme';
+import AppText from '../../AppText';
+import Icon from '../../Icon';
+import useRoom from '../useRoom';
+import BlockedPhoto from './BlockedPhoto';
+import PaywallArt from './PaywallArt';
+
+const BENEFITS = ['Unlimited saves and shares', 'Whole batches saved in one go'];
+const THUMBNAIL = { width: 96, height: 64 };
+
+// With less height than these, the picture and the headline would push the prices out of sight.
+const ROOM_FOR_ART = 750;
+const ROOM_FOR_HEADLINE = 630;
+
+// What a plan gives, and why it is being offered. `blocked` is what waits to be saved, if anything.
+export default function PaywallPitch({ need, blocked }) {
+    const photo = blocked?.photo;
+    const room = useRoom();
+    const hasArt = room >= ROOM_FOR_ART;
+    const hasHeadline = room >= ROOM_FOR_HEADLINE;
+    const headline = blocked ? describeWaiting(blocked) : 'No more counting saves';
+
+    return (
+        <View>
+            {hasArt && <PaywallArt photo={photo} />}
+            {blocked && !hasArt ? (
+                <View style={[styles.words, shared.row]}>
+                    {photo && <BlockedPhoto photo={photo} room={THUMBNAIL} />}
+                    <View style={styles.shrinking}>
+                        <AppText role="heading" variant="bold">
+                            {headline}
+                        </AppText>
+                        <AppText variant="small">{need}</AppText>
+                    </View>
+                </View>
+            ) : (
+                <View style={styles.words}>
+                    {hasHeadline && (
+                        <AppText role="heading" variant="title" style={styles.centred}>
+                            {headline}
+                        </AppText>
+                    )}
+                    <AppText variant="small" style={styles.centred}>
+                        {need}
+                    </AppText>
+                </View>
+            )}
+            {(hasHeadline || !blocked) && (
+                <View style={styles.words}>
+                    {BENEFITS.map((benefit) => (
+                        <View key={benefit} style={shared.row}>
+                            <Icon name="check-circle" size={18} color={palette.deepRaspberry} />
+                            <AppText style={styles.shrinking}>{benefit}</AppText>
+                        </View>
+                    ))}
+                </View>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    words: { alignSelf: 'center', maxWidth: '100%', paddingHorizontal: 16, paddingTop: 10, gap: 4 },
+    centred: { textAlign: 'center' },
+    shrinking: { flexShrink: 1 },
+});

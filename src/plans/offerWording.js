@@ -1,0 +1,64 @@
+// What the Paywall says about the plans that getPlans() offers. Every price is the store's.
+import { DAY } from '../utilities/durations';
+import plural from '../utilities/plural';
+import { dayBefore, formatDate } from './dates';
+import { savesLeft } from './quota';
+
+const trialEnd = ({ trialDays }, now) => now + trialDays * DAY;
+
+// Why the Paywall is showing.
+export function describeNeed(quota, isSubscriber) {
+    if (isSubscriber) {
+        return 'Pay once, and never renew again.';
+    }
+    return savesLeft(quota) === 0
+        ? 'Free saves used up. Your edits are kept.'
+        : `You have ${plural(savesLeft(quota), 'free save')} left.`;
+}
+
+export const describeWaiting = ({ count = 1 }) =>
+    count === 1 ? '1 photo is waiting to be saved' : `${count} photos are waiting to be saved`;
+
+// The line under a plan's name. `offers` is all that the store sells.
+export function describeOffer(offer, offers) {
+    if (offer.period) {
+        return offer.trialText ?? 'Cancel any time';
+    }
+    const weekly = offers.find(({ period }) => period === 'week');
+    return weekly
+        ? `Cheaper after ${plural(Math.floor(offer.amount / weekly.amount) + 1, 'week')}`
+        : 'Yours for good';
+}
+
+// The steps of a trial that starts at `now`, as { when, what }.
+export const describeTrial = (offer, now) => [
+    { when: 'Today', what: 'Free, unlimited saves' },
+    { when: formatDate(dayBefore(trialEnd(offer, now))), what: 'Last day to cancel' },
+    { when: formatDate(trialEnd(offer, now)), what: `First charge: ${offer.price}` },
+];
+
+export const TRIAL_USED = 'You have already used the free trial, which is offered only once.';
+
+// What buying a plan at `now` commits to.
+export function describeTerms(offer, now) {
+    const { price, period, trialDays } = offer;
+    if (!period) {
+        return `${price} today, once. Nothing renews.`;
+    }
+    const start = trialDays
+        ? `Free for ${trialDays} days, then ${price} on ${formatDate(trialEnd(offer, now))}.`
+        : `${price} today.`;
+    return `${start} Renews every ${period} until you cancel in Settings, under Manage.`;
+}
+
+// What becomes of a running Weekly plan if its owner buys Lifetime.
+export function describeWeeklyAfterLifetime({ status, entitlement: { price, expiresAt } }) {
+    if (status === 'ending') {
+        return 'Weekly is already cancelled, so it will not be charged again.';
+    }
+    const next =
+        status === 'grace'
+            ? `keeps trying to charge ${price}`
+            : `renews on ${formatDate(expiresAt)} for ${price}`;
+    return `Lifetime does not cancel Weekly, which ${next}. You can cancel it right after, in one tap.`;
+}
