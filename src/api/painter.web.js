@@ -3,7 +3,7 @@ import { proxy } from 'comlink';
 import memoize from 'lodash/memoize';
 import files from './files';
 import keepWorker from './images/keepWorker';
-import { pixelFormat, sizeOf } from './skia';
+import { pixelFormat, placement, sizeOf } from './skia';
 
 const callRepainter = keepWorker('repaint');
 
@@ -16,9 +16,12 @@ function fromSkia(image) {
 async function record(paint) {
     const fills = [];
     const pixelsOf = memoize(fromSkia);
-    await paint((outline, ink) =>
-        fills.push({ outline, ink: { ...ink, image: ink.image && pixelsOf(ink.image) } }),
-    );
+    await paint((path, { colour, image, area, angle, isSmooth }) => {
+        const ink = image
+            ? { image: pixelsOf(image), matrix: placement(sizeOf(image), area, angle), isSmooth }
+            : { colour };
+        fills.push({ commands: Float32Array.from(path.toCmds().flat()), ink });
+    });
     return fills;
 }
 

@@ -44,13 +44,27 @@ export function colourPaint(colour) {
     return paint;
 }
 
-// A paint that stretches an image over `area`, and repeats its edge beyond. A smooth one shrinks by
-// way of halved copies, which Skia makes once for each image, so it skips no pixel.
-export function imagePaint({ image, area, isSmooth }) {
+// The matrix that stretches an image of this size over `area`, turned about its centre by `angle`.
+// Its members are named as in a DOMMatrix.
+export function placement({ width, height }, { x, y, w, h }, angle = 0) {
+    const cos = Math.cos(angle);
+    const sin = Math.sin(angle);
+    return {
+        a: (cos * w) / width,
+        b: (sin * w) / width,
+        c: (-sin * h) / height,
+        d: (cos * h) / height,
+        e: x + (w - cos * w + sin * h) / 2,
+        f: y + (h - sin * w - cos * h) / 2,
+    };
+}
+
+// A paint that places an image so, and repeats its edge beyond. A smooth one shrinks by way of halved
+// copies, which Skia makes once for each image, so it skips no pixel.
+export function imagePaint({ image, area, angle, isSmooth }) {
     return scoped((own) => {
-        const matrix = own(Skia.Matrix());
-        matrix.translate(area.x, area.y);
-        matrix.scale(area.w / image.width(), area.h / image.height());
+        const { a, b, c, d, e, f } = placement(sizeOf(image), area, angle);
+        const matrix = own(Skia.Matrix([a, c, e, b, d, f, 0, 0, 1]));
         const shader = image.makeShaderOptions(
             TileMode.Clamp,
             TileMode.Clamp,

@@ -1,64 +1,58 @@
 'worklet';
-import { centreOf, distanceToRect, distanceToSegment, overlaps } from './geometry';
-import { lineOf } from './strokes';
+import { inflate, overlaps } from './geometry';
+import { distanceTo, extentOf, hasSoftEdge, outlineOf, thicknessOf } from './shapes';
+import { cellSize, fillOf } from './strength';
 
-// A cover is what gets drawn: { id, shape, bounds, style }, where shape is ellipse, rect or stroke.
-// A stroke adds `line` and `strokeWidth`. Everything is in source pixels.
+// A cover is what gets drawn: a shape with its `style` and `isFace`. One whose fade would reach
+// Visible faces lists their shapes in `keepOff`.
 
-// The finest cell, as a share of the photo's longest side: two pixels of the 1,600 px copy. The
-// Editor could not show anything finer, so the saved file would be weaker than it looked.
-const FINEST_CELL = 1 / 800;
+// A slanted or curved edge is smoothed this many pixels outside the shape, so that every pixel inside
+// is fully covered.
+export const EDGE = 1.5;
+
+// A fade's width, as a share of its shape's thickness.
+const FADE = 0.125;
 
 export function regionCover(region, globalStyle) {
-    const { id, kind, bounds, strokeWidth } = region;
-    const cover = { id, shape: kind, bounds, style: region.styleOverride ?? globalStyle };
-    return kind === 'stroke' ? { ...cover, line: lineOf(region), strokeWidth } : cover;
+    return {
+        ...region,
+        isFace: region.enabled !== undefined,
+        style: region.styleOverride ?? globalStyle,
+        shape: region.kind,
+        line: region.points && outlineOf(region).points,
+    };
+}
+
+// How far beyond its outline a cover fades out.
+export function fadeOf(cover) {
+    return fillOf(cover.style) === 'blur' && hasSoftEdge(cover) ? FADE * thicknessOf(cover) : 0;
+}
+
+// The box around everything that a cover paints.
+export function reachOf(cover) {
+    return inflate(extentOf(cover), 2 * EDGE + fadeOf(cover));
 }
 
 export function coversOf({ faces, regions, globalStyle }) {
-    return [
-        ...faces
-            .filter((face) => face.enabled)
-            .map((face) => regionCover({ ...face, kind: 'ellipse' }, globalStyle)),
-        ...regions.map((region) => regionCover(region, globalStyle)),
-    ];
+    const visible = faces
+        .filter((face) => !face.enabled)
+        .map(({ kind, bounds, angle }) => ({ kind, bounds, angle }));
+    const extents = visible.map((face) => extentOf(face));
+
+    return [...faces.filter((face) => face.enabled), ...regions].map((target) => {
+        const cover = regionCover(target, globalStyle);
+        const reach = visible.length > 0 && fadeOf(cover) > 0 && reachOf(cover);
+        const keepOff = reach ? visible.filter((_, index) => overlaps(extents[index], reach)) : [];
+        return keepOff.length ? { ...cover, keepOff } : cover;
+    });
 }
 
-// The side of the squares that a blur or a pixelation averages. A blur's is three times its radius.
-export function cellSize({ bounds, style }, size) {
-    const longest = Math.max(size.width, size.height);
-    if (style.type === 'pixelate') {
-        return Math.max(4, style.intensity * 0.015 * longest);
-    }
-    const radius = style.intensity * 0.02 * Math.min(bounds.w, bounds.h);
-    return Math.max(3 * radius, 2, longest * FINEST_CELL);
-}
-
-// How much a cover hides. Stronger covers are drawn over weaker ones.
 export function strengthOf(cover, size) {
-    if (cover.style.type === 'bar') {
-        return 2e9;
-    }
-    return cover.style.type === 'emoji' ? 1e9 : cellSize(cover, size);
+    return cover.style.type === 'bar' ? 2e9 : cellSize(cover, size);
 }
 
-// How far a point lies outside a cover: 0 when inside, and only approximate outside an ellipse.
 export function distanceToCover(point, cover) {
-    const { shape, bounds, line } = cover;
-    if (shape === 'rect') {
-        return distanceToRect(point, bounds);
-    }
-    if (shape === 'ellipse') {
-        const centre = centreOf(bounds);
-        const reach = Math.hypot((point.x - centre.x) / bounds.w, (point.y - centre.y) / bounds.h);
-        return Math.max(0, reach - 0.5) * Math.min(bounds.w, bounds.h);
-    }
-    const toLine = line.reduce(
-        (nearest, end, index) =>
-            Math.min(nearest, distanceToSegment(point, line[Math.max(0, index - 1)], end)),
-        Infinity,
-    );
-    return Math.max(0, toLine - cover.strokeWidth / 2);
+    return distanceTo(cover, point);
 }
 
 // The faces that are switched off, yet have a cover over their eyes, nose or mouth.

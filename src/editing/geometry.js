@@ -14,6 +14,18 @@ export function midpoint(a, b) {
     return { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 };
 }
 
+// Turns a point clockwise about `centre`, by `angle` radians.
+export function turnPoint(point, centre, angle) {
+    if (!angle) {
+        return point;
+    }
+    const cos = Math.cos(angle);
+    const sin = Math.sin(angle);
+    const x = point.x - centre.x;
+    const y = point.y - centre.y;
+    return { x: centre.x + x * cos - y * sin, y: centre.y + x * sin + y * cos };
+}
+
 export function distanceToSegment(point, a, b) {
     const dx = b.x - a.x;
     const dy = b.y - a.y;
@@ -37,8 +49,24 @@ export function centreOf(rect) {
     return { x: rect.x + rect.w / 2, y: rect.y + rect.h / 2 };
 }
 
+export function shorterSide(rect) {
+    return Math.min(rect.w, rect.h);
+}
+
 export function rectAround(centre, w, h) {
     return { x: centre.x - w / 2, y: centre.y - h / 2, w, h };
+}
+
+// The corners of a rectangle that is turned about its centre, clockwise from the top left.
+export function cornersOf(rect, angle) {
+    const { x, y, w, h } = rect;
+    const centre = centreOf(rect);
+    return [
+        { x, y },
+        { x: x + w, y },
+        { x: x + w, y: y + h },
+        { x, y: y + h },
+    ].map((corner) => turnPoint(corner, centre, angle));
 }
 
 export function boundsOf(points) {

@@ -1,6 +1,7 @@
 'worklet';
-import { distance, distanceToSegment } from './geometry';
-import { inkBounds } from './strokes';
+import { boundsOf, distance, distanceToSegment } from './geometry';
+import { POINT_STEPS } from './limits';
+import { outlineOf, strokeAlong } from './shapes';
 
 // The line behind a finger, smoothed and thinned as it grows, so that a long stroke stays quick to
 // draw and is stored as it was shown. A library's thinning could not run on the UI thread.
@@ -70,10 +71,15 @@ export function extendTrail(trail, point) {
     return { ...known.reduce(runOnTo, trail), samples: samples.slice(1) };
 }
 
-// What a trail that has been extended covers. The ink widens by as much as the line may have
-// strayed, so everything that the brush passed over is under it.
-export function inkOf({ corners, run, samples, width, slack }) {
+// The stroke of a trail that has been extended. The ink widens by as much as thinning and rounding may
+// have moved the line, so everything that the brush passed over is under it.
+export function strokeOf({ corners, run, samples, width, slack }) {
     const line = [...corners, ...run.slice(-1), ...curve(samples, width)];
-    const strokeWidth = width + 2 * slack;
-    return { line, strokeWidth, bounds: inkBounds(line, strokeWidth) };
+    const { w, h } = boundsOf(line);
+    return strokeAlong(line, width + 2 * slack + Math.hypot(w, h) / POINT_STEPS);
+}
+
+export function inkOf(trail) {
+    const stroke = strokeOf(trail);
+    return { ...stroke, line: outlineOf(stroke).points };
 }

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { regionCover } from '../../src/editing/covers';
-import { strokeAlong } from '../../src/editing/strokes';
+import { strokeAlong } from '../../src/editing/shapes';
 
 // Hundredths, spread evenly. fast-check's own doubles crowd around zero.
 export const number = (min, max) =>
@@ -26,16 +26,17 @@ export const stroke = (size) =>
         .tuple(fc.array(point(size), { minLength: 1, maxLength: 6 }), number(4, 30))
         .map(([line, width]) => strokeAlong(line, width));
 
-export const region = (size) =>
-    fc.oneof(fc.record({ kind: fc.constant('rect'), bounds: bounds(size) }), stroke(size));
+export const angle = fc.oneof(fc.constant(0), number(-Math.PI, Math.PI));
+
+export const boxed = (size) =>
+    fc.record({ kind: fc.constantFrom('rect', 'ellipse'), bounds: bounds(size), angle });
+
+export const region = (size) => fc.oneof(boxed(size), boxed(size), stroke(size));
+
+export const face = (size) =>
+    boxed(size).map((shape) => ({ ...shape, kind: 'ellipse', enabled: true }));
 
 export const cover = (size) =>
     fc
-        .tuple(
-            fc.oneof(
-                region(size),
-                fc.record({ kind: fc.constant('ellipse'), bounds: bounds(size) }),
-            ),
-            style,
-        )
+        .tuple(fc.oneof(region(size), region(size), face(size)), style)
         .map(([shape, look]) => regionCover(shape, look));

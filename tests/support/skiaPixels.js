@@ -3,8 +3,8 @@ import { pixelFormat, scoped, sizeOf } from '../../src/api/skia';
 import skiaPen from '../../src/api/skiaPen';
 import { rectOf } from '../../src/editing/geometry';
 import drawCovers from '../../src/photo/drawing/drawCovers';
+import drawUndercoat from '../../src/photo/drawing/drawUndercoat';
 import { drawWhole, paintImage } from '../../src/photo/drawing/pictures';
-import sealed from '../../src/photo/drawing/sealed';
 
 // An image whose pixel at (x, y) is `colourAt(x, y)`: premultiplied [r, g, b], with an optional alpha.
 export function imageOf(size, colourAt) {
@@ -32,7 +32,8 @@ export function covered(image, covers) {
     const size = sizeOf(image);
     const draw = (canvas) => {
         drawWhole(canvas, image, rectOf(size));
-        drawCovers(sealed(skiaPen(canvas)), { ...size, image }, covers);
+        drawUndercoat(skiaPen(canvas), covers);
+        drawCovers(skiaPen(canvas), { ...size, image }, covers);
     };
     return scoped((own) => pixelsOf(own(paintImage(size, draw))));
 }

@@ -1,9 +1,18 @@
 'worklet';
-import { AlphaType, Skia } from '@shopify/react-native-skia';
-import { pixelFormat, scoped } from '../../api/skia';
-import skiaPen, { ERASER } from '../../api/skiaPen';
-import { centreOf, clamp, inflate, overlaps, rectAround, rectOf } from '../../editing/geometry';
-import outlineOf, { reachOf } from './outlineOf';
+import { AlphaType, ClipOp, Skia } from '@shopify/react-native-skia';
+import { pixelFormat, scoped, skRect } from '../../api/skia';
+import skiaPen, { HARD_ERASER } from '../../api/skiaPen';
+import {
+    boundsOf,
+    centreOf,
+    clamp,
+    cornersOf,
+    inflate,
+    overlaps,
+    rectOf,
+} from '../../editing/geometry';
+import { extentOf, outlineOf } from '../../editing/shapes';
+import { fillOutlines } from './paths';
 import { drawSource, drawWhole, frameOn, paintImage } from './pictures';
 
 // Summing is slow without a JIT, so Skia halves the samples until there are at most this many.
@@ -18,16 +27,6 @@ const SPREAD = 2.5;
 // A cell with less than this share of its pixels to go on takes the whole region's colour.
 const LEAST_WEIGHT = 0.05;
 const NEUTRAL_GREY = 128;
-
-// Cells of this size, centred on the crop. One that is larger than the crop shrinks to it.
-export function gridOver(crop, cell) {
-    const count = (side) => Math.max(1, Math.ceil(side / cell - 1e-6));
-    const width = count(crop.w);
-    const height = count(crop.h);
-    const span = (cells, side) => (cells === 1 ? side : cells * cell);
-    const area = rectAround(centreOf(crop), span(width, crop.w), span(height, crop.h));
-    return { width, height, cell, crop, area };
-}
 
 // Each cell's mean colour, opaque. Pixels count by their alpha, so what is transparent, off the
 // photo or masked adds nothing.
@@ -59,7 +58,7 @@ function sumCells(pixels, grid, across, down) {
 // An image with one pixel for each cell of the grid. What lies under the `masks` covers is left out.
 // A cell is sampled up to `finest` times along a side.
 export default function averageCells(source, grid, masks, finest) {
-    const { crop, area } = grid;
+    const { crop, area, angle } = grid;
     const cells = grid.width * grid.height;
     const pixel = source.width / source.image.width();
 
@@ -69,15 +68,25 @@ export default function averageCells(source, grid, masks, finest) {
     let across = samplesAlong(area.w / grid.width);
     let down = samplesAlong(area.h / grid.height);
     let size = { width: grid.width * across, height: grid.height * down };
-    const margin = SPREAD * Math.max(pixel, area.w / size.width, area.h / size.height);
-    const near = masks.filter((mask) => overlaps(reachOf(mask), inflate(crop, margin)));
+    const margin = 1 + SPREAD * Math.max(pixel, area.w / size.width, area.h / size.height);
+    const read = inflate(boundsOf(cornersOf(crop, angle)), margin);
+    const near = masks.filter((mask) => overlaps(extentOf(mask), read));
+    const centre = centreOf(area);
 
     return scoped((own) => {
         let samples = own(
             paintImage(size, (canvas) => {
                 frameOn(canvas, area, size);
-                drawSource(canvas, source, crop);
-                near.forEach((mask) => skiaPen(canvas)(outlineOf(mask, margin), ERASER));
+                canvas.rotate((-angle * 180) / Math.PI, centre.x, centre.y);
+                canvas.save();
+                canvas.clipRect(skRect(rectOf(source)), ClipOp.Intersect, true);
+                drawSource(canvas, source, crop, angle);
+                canvas.restore();
+                fillOutlines(
+                    skiaPen(canvas),
+                    near.map((mask) => outlineOf(mask, margin)),
+                    HARD_ERASER,
+                );
             }),
         );
         while (across * down > 1 && cells * across * down > MOST_SUMMED) {

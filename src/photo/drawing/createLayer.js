@@ -1,22 +1,12 @@
 import { ClipOp, Skia } from '@shopify/react-native-skia';
-import isEqual from 'lodash/isEqual';
-import keyBy from 'lodash/keyBy';
+import uniqueId from 'lodash/uniqueId';
 import graphics from '../../api/graphics';
 import { sizeOf, skRect } from '../../api/skia';
 import skiaPen from '../../api/skiaPen';
-import { inflate, intersect, overlaps, rectOf, roundOut, union } from '../../editing/geometry';
-import drawCovers from './drawCovers';
-import { reachOf } from './outlineOf';
+import { inflate, intersect, rectOf, roundOut } from '../../editing/geometry';
+import changedArea from './changedArea';
+import { drawPatches } from './drawCovers';
 import { BACKDROP, drawWhole, frameOn } from './pictures';
-
-// The covers that differ between two lists, in both their old and new forms.
-function changedCovers(before, after) {
-    const missingFrom = (list) => {
-        const byId = keyBy(list, 'id');
-        return (cover) => !isEqual(byId[cover.id], cover);
-    };
-    return [...before.filter(missingFrom(after)), ...after.filter(missingFrom(before))];
-}
 
 // A copy of the part `rect` of a photo with its covers drawn in, so that a frame of a pinch costs one
 // image however many covers there are. `image` is that part bare, and stays the caller's.
@@ -28,21 +18,16 @@ export default function createLayer(source, image, rect) {
     }
     const scaleX = size.width / rect.w;
     const scaleY = size.height / rect.h;
+    const id = uniqueId('layer-');
     let drawn = null;
 
-    // The whole pixels to draw again. A cover that changed also changes what its neighbours read.
-    function stalePixels(covers) {
-        if (!drawn) {
-            return rectOf(size);
-        }
-        const changed = changedCovers(drawn, covers).map(reachOf);
-        if (!changed.length) {
+    // The whole pixels to draw again.
+    function stalePixels(patches) {
+        const changed = drawn ? changedArea(drawn, patches, source) : rect;
+        if (!changed) {
             return null;
         }
-        const neighbours = covers
-            .map(reachOf)
-            .filter((reach) => changed.some((other) => overlaps(reach, other)));
-        const { x, y, w, h } = union([...changed, ...neighbours]);
+        const { x, y, w, h } = changed;
         const pixels = {
             x: (x - rect.x) * scaleX,
             y: (y - rect.y) * scaleY,
@@ -53,12 +38,12 @@ export default function createLayer(source, image, rect) {
     }
 
     return {
-        // Brings the layer up to date. Returns a new { image, rect } for the caller to dispose, or null
-        // when nothing in it changed.
-        update(covers) {
-            const stale = stalePixels(covers);
+        // Brings the layer up to date. Returns { id, rect, bare, image }, with a new image for the
+        // caller to dispose, or null when nothing in it changed.
+        update(patches) {
+            const stale = stalePixels(patches);
             if (!stale) {
-                drawn = covers;
+                drawn = patches;
                 return null;
             }
             const { x, y, w, h } = inflate(stale, 2);
@@ -76,12 +61,12 @@ export default function createLayer(source, image, rect) {
                 canvas.drawColor(Skia.Color(BACKDROP));
                 drawWhole(canvas, image, rectOf(size));
                 frameOn(canvas, rect, size);
-                drawCovers(skiaPen(canvas), source, covers, area);
+                drawPatches(skiaPen(canvas), source, patches, area);
             } finally {
                 canvas.restore();
             }
-            drawn = covers;
-            return { image: surface.makeImageSnapshot(), rect };
+            drawn = patches;
+            return { id, rect, bare: image, image: surface.makeImageSnapshot() };
         },
 
         dispose: () => surface.dispose(),

@@ -1,5 +1,7 @@
 import pickBy from 'lodash/pickBy';
 import { intersect, inflate, rectOf, roundOut } from '../../editing/geometry';
+import { groupsOf } from '../../editing/groups';
+import { patchesOfGroups } from '../../editing/patches';
 import { visibleRect } from '../../editing/viewport';
 import { loadDetail } from '../files/loadImage';
 import createLayer from './createLayer';
@@ -12,24 +14,24 @@ const SHARPNESS_SLACK = 1.15;
 const DETAIL_MARGIN = 0.15;
 
 // The Editor's picture: a screen-sized layer of the whole photo and, when zoomed in, a sharp layer of
-// the part in view. `show` is given what changed of { source, covers, whole, detail }, and owns the pictures.
+// the part in view. `show` is given what changed of { source, covers, groups, whole, detail }. It owns
+// the layers' pictures, and disposes them by passing the changes to `changeScene`.
 export default function createScene(photo, source, fitScale, show) {
     // Copying the source as it is takes less time than shrinking it a little.
     const isNearlyWhole = 2 * fitScale * source.width > source.image.width();
     const base = paintPart(source, [], rectOf(source), isNearlyWhole ? 1 : fitScale);
     const whole = createLayer(source, base, rectOf(source));
     let detail = null;
-    let covers = [];
+    let patches = [];
     let wanted = null;
     let isLoading = false;
     let isClosed = false;
 
     const redraw = () =>
-        pickBy({ whole: whole.update(covers), detail: detail?.layer.update(covers) });
+        pickBy({ whole: whole.update(patches), detail: detail?.layer.update(patches) });
 
     function dropDetail() {
         detail?.layer.dispose();
-        detail?.image.dispose();
         detail = null;
     }
 
@@ -55,15 +57,16 @@ export default function createScene(photo, source, fitScale, show) {
                 return;
             }
             dropDetail();
-            detail = { image, rect, scale, layer: createLayer(source, image, rect) };
+            detail = { rect, scale, layer: createLayer(source, image, rect) };
             show(redraw());
         }
     }
 
     return {
-        setCovers(next) {
-            covers = next;
-            show({ source, covers, ...redraw() });
+        setCovers(covers) {
+            const groups = groupsOf(covers, source);
+            patches = patchesOfGroups(groups, source);
+            show({ source, covers, groups, ...redraw() });
         },
 
         // Makes what this view shows sharp. `density` is screen pixels a point.
@@ -84,7 +87,6 @@ export default function createScene(photo, source, fitScale, show) {
         dispose() {
             isClosed = true;
             whole.dispose();
-            base.dispose();
             dropDetail();
         },
     };

@@ -1,73 +1,56 @@
 'worklet';
-import { Skia, TileMode } from '@shopify/react-native-skia';
-import { imagePaint, scoped } from '../../api/skia';
-import { cellSize, strengthOf } from '../../editing/covers';
-import { intersect, overlaps, rectOf, roundOut } from '../../editing/geometry';
-import averageCells, { gridOver } from './averageCells';
+import { scoped } from '../../api/skia';
+import { inflate, intersect, overlaps, rectOf } from '../../editing/geometry';
+import { patchesOf } from '../../editing/patches';
 import drawEmoji from './drawEmoji';
-import outlineOf, { reachOf } from './outlineOf';
-import { paintImage } from './pictures';
+import drawFade, { hasFade } from './drawFade';
+import inkFor from './inkFor';
+import { fillShapes } from './paths';
 
-const BLACK = '#000000';
+// A grid overhangs its patch, and the masks on it are wider than their shapes, by less than this many
+// cells together.
+const CELLS_READ_BEYOND = 4;
 
-// A blur is worked out at this many pixels a cell, within what any GPU takes as a texture.
-const BLUR_PIXELS_A_CELL = 6;
-const LARGEST_TEXTURE = 4096;
-
-// A flat block shows its mean, so that has to be closer than a blur needs.
-const SAMPLES_A_CELL = { blur: 8, pixelate: 32 };
-
-// Enlarges the cells smoothly, then blurs them with a sigma of a third of a cell.
-function blurCells(own, cells, grid) {
-    const zoom = Math.min(
-        BLUR_PIXELS_A_CELL,
-        Math.floor(LARGEST_TEXTURE / Math.max(grid.width, grid.height)),
-    );
-    const size = { width: grid.width * zoom, height: grid.height * zoom };
-    const paint = own(imagePaint({ image: cells, area: rectOf(size), isSmooth: true }));
-    paint.setImageFilter(own(Skia.ImageFilter.MakeBlur(zoom / 3, zoom / 3, TileMode.Clamp, null)));
-    return paintImage(size, (canvas) => {
-        // Over black, so that rounding in the blur can leave nothing translucent.
-        canvas.drawColor(Skia.Color(BLACK));
-        canvas.drawPaint(paint);
-    });
+// The box around everything that can change a patch's colours.
+export function readAreaOf(patch) {
+    return inflate(patch.reach, CELLS_READ_BEYOND * (patch.cell ?? 0));
 }
 
-// Draws one cover, which reads nothing that the covers `above` it hide.
-export function drawCover(pen, source, cover, above) {
-    const { type } = cover.style;
-    const crop = intersect(roundOut(cover.bounds), rectOf(source));
-    if (!crop) {
-        return;
-    }
-    if (type === 'bar') {
-        pen(outlineOf(cover), { colour: BLACK });
-    } else if (type === 'emoji') {
-        drawEmoji(pen, cover);
-    } else {
-        scoped((own) => {
-            const grid = gridOver(crop, cellSize(cover, source));
-            const isSmooth = type === 'blur';
-            const cells = own(averageCells(source, grid, above, SAMPLES_A_CELL[type]));
-            const image = isSmooth ? own(blurCells(own, cells, grid)) : cells;
-            pen(outlineOf(cover), { image, area: grid.area, isSmooth });
-        });
-    }
+// The covers that hide more than this patch does. It must not give away what lies under them.
+export function masksOf(patch, patches) {
+    const read = readAreaOf(patch);
+    return patches
+        .filter(
+            ({ type, strength, reach }) =>
+                strength > patch.strength && type !== 'emoji' && overlaps(reach, read),
+        )
+        .flatMap(({ covers }) => covers);
 }
 
-// The one function that hides things, for the Editor, thumbnails, the preview and the export.
-//
-// The pen works in source pixels, and `source` comes from loadSource. With `area`, only covers that
-// reach into it are drawn. Every cover is opaque, and stronger ones go on top.
-export default function drawCovers(pen, source, covers, area) {
-    const stack = covers
-        .map((cover, index) => ({ cover, index, strength: strengthOf(cover, source) }))
-        .sort((a, b) => a.strength - b.strength || a.index - b.index)
-        .map(({ cover }) => cover);
-
-    stack.forEach((cover, index) => {
-        if (!area || overlaps(reachOf(cover), area)) {
-            drawCover(pen, source, cover, stack.slice(index + 1));
+// Paints those of the patches, given in painting order, that reach into `area`.
+export function drawPatches(pen, source, patches, area) {
+    const wanted = intersect(area, rectOf(source));
+    for (const patch of patches.filter(({ reach }) => wanted && overlaps(reach, wanted))) {
+        if (patch.type === 'emoji') {
+            drawEmoji(pen, patch.covers[0]);
+        } else {
+            scoped((own) => {
+                const ink = inkFor(own, source, patch, masksOf(patch, patches));
+                if (hasFade(patch)) {
+                    drawFade(pen, source, patch, ink);
+                }
+                fillShapes(pen, patch.covers, ink);
+            });
         }
-    });
+    }
+}
+
+export function drawCover(pen, source, cover) {
+    drawPatches(pen, source, patchesOf([cover], source), rectOf(source));
+}
+
+// Hides things, for thumbnails, the preview and the export. The pen works in source pixels, and `source`
+// comes from loadSource. With `area`, only what reaches into it is drawn.
+export default function drawCovers(pen, source, covers, area) {
+    drawPatches(pen, source, patchesOf(covers, source), area ?? rectOf(source));
 }

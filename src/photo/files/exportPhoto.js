@@ -1,9 +1,11 @@
 import { customAlphabet } from 'nanoid/non-secure';
 import files from '../../api/files';
 import painter from '../../api/painter';
+import { isSound, reachesInto } from '../../editing/shapes';
+import UserError from '../../utilities/UserError';
 import drawCovers from '../drawing/drawCovers';
+import drawUndercoat from '../drawing/drawUndercoat';
 import { withSource } from '../drawing/loadSource';
-import sealed from '../drawing/sealed';
 import { requireFile } from './failures';
 import { layoutOf } from './formats';
 import { extensionOf } from './places';
@@ -13,12 +15,26 @@ const QUALITY = 0.92;
 // A name tells nothing of the original, the time, or that anything was hidden.
 const randomName = customAlphabet('0123456789abcdefghijklmnopqrstuvwxyz', 10);
 
+// A cover that is counted on screen must never be missing from the file.
+function requirePaintable(covers, photo) {
+    if (!covers.every((cover) => isSound(cover) && reachesInto(cover, photo, 0))) {
+        throw new UserError(
+            'Nothing was saved or shared, because one cover hides no part of the photo. ' +
+                'Go back, remove that cover and make it again.',
+        );
+    }
+}
+
 function encodeCovered(photo, covers) {
     return painter.repaint(photo.sourceUri, {
         size: { width: photo.width, height: photo.height },
         mimeType: photo.mimeType,
         quality: QUALITY,
-        paint: (pen) => withSource(photo, (source) => drawCovers(sealed(pen), source, covers)),
+        paint: (pen) =>
+            withSource(photo, (source) => {
+                drawUndercoat(pen, covers);
+                drawCovers(pen, source, covers);
+            }),
     });
 }
 
@@ -32,6 +48,7 @@ async function colourPartsOf({ sourceUri }) {
 
 // The finished file, in memory: covered pixels, their colour profile, and tags only if asked for.
 export default async function exportPhoto(photo, covers, { stripMetadata }) {
+    requirePaintable(covers, photo);
     const { sourceUri, mimeType } = photo;
     const tagsName = stripMetadata === false ? photo.tagsName : null;
     await Promise.all([sourceUri, tagsName].filter(Boolean).map(requireFile));

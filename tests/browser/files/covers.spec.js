@@ -2,8 +2,8 @@
 const fc = require('fast-check');
 const { range } = require('lodash');
 const sharp = require('sharp');
-const { distanceToCover, regionCover } = require('../../../src/editing/covers');
-const { strokeAlong } = require('../../../src/editing/strokes');
+const { regionCover } = require('../../../src/editing/covers');
+const { distanceTo, strokeAlong } = require('../../../src/editing/shapes');
 const { DEFAULT_STYLE } = require('../../../src/editing/styles');
 const any = require('../../support/arbitraries');
 const { decode } = require('../../support/photos');
@@ -23,7 +23,7 @@ async function reopenCovered(app, seed) {
     const styled = (shape) =>
         fc.tuple(shape, any.style).map(([parts, styleOverride]) => ({ ...parts, styleOverride }));
     const some = (shape, numRuns) => fc.sample(styled(shape), { seed, numRuns, unbiased: true });
-    const faces = some(fc.record({ bounds: any.bounds(SIZE) }), 4);
+    const faces = some(any.face(SIZE), 4);
     const dot = any.point(SIZE).map((spot) => strokeAlong([spot], 30));
     const regions = [...some(any.region(SIZE), 5), ...some(dot, 1)];
     await reopenWith(app, faces, regions);
@@ -57,7 +57,7 @@ test('a scribble in black leaves no pinhole where it crosses itself', async ({ a
     await reopenWith(app, [], [scribble]);
     const saved = await decode(await app.save());
     const cover = regionCover(scribble);
-    const inside = PIXELS.filter(([x, y]) => !distanceToCover({ x: x + 0.5, y: y + 0.5 }, cover));
+    const inside = PIXELS.filter(([x, y]) => !distanceTo(cover, { x: x + 0.5, y: y + 0.5 }));
     expect(inside.length).toBeGreaterThan(10000);
     expect(inside.filter((at) => saved.at(...at)[0] > 0)).toEqual([]);
 });
@@ -74,7 +74,7 @@ test('no pixel of a checked, partly transparent photo shows inside a cover', asy
         const covers = await reopenCovered(app, seed);
         const saved = await decode(await app.save());
         const inside = PIXELS.filter(([x, y]) =>
-            covers.some((cover) => !distanceToCover({ x: x + 0.5, y: y + 0.5 }, cover)),
+            covers.some((cover) => !distanceTo(cover, { x: x + 0.5, y: y + 0.5 })),
         );
         const showsThrough = (at) => {
             const [r, g, b, alpha] = saved.at(...at);
