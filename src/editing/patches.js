@@ -1,12 +1,13 @@
 'worklet';
-import { reachOf } from './covers';
-import { union } from './geometry';
+import { fadeOf, reachOf } from './covers';
+import { boundsOf, cornersOf, union } from './geometry';
 import { groupsOf } from './groups';
+import { emojiSquaresOf } from './shapes';
 import { cellSize, fillOf } from './strength';
 
 // A patch is what is painted in one go: { type, covers, reach, strength }. Its type is a fill, or
-// 'emoji' for the pictures that lie on one. A blur or a pixelation adds its `cell`, and the `bounds`
-// and `angle` of its grid. Stronger patches are painted over weaker ones.
+// 'emoji' for the pictures that lie on one, in its `squares`. A blur or a pixelation adds its `cell`,
+// and the `bounds` and `angle` of its grid. Stronger patches are painted over weaker ones.
 
 // A blur's or a pixelation's strength is its cell.
 const EMOJI_STRENGTH = Number.MAX_VALUE / 2;
@@ -14,6 +15,13 @@ const BAR_STRENGTH = Number.MAX_VALUE;
 
 function patchOf(type, covers, strength) {
     return { type, covers, strength, reach: union(covers.map((cover) => reachOf(cover))) };
+}
+
+// An emoji grows over the fade, so that less of the blur shows, unless a Visible face is there.
+function emojiPatchOf(cover) {
+    const squares = emojiSquaresOf(cover, cover.keepOff ? 0 : fadeOf(cover));
+    const reach = boundsOf(squares.flatMap((square) => cornersOf(square, cover.angle)));
+    return { type: 'emoji', covers: [cover], strength: EMOJI_STRENGTH, reach, squares };
 }
 
 // A group has one fill for each intensity in it, all sized by its joint bounds.
@@ -30,7 +38,7 @@ export function patchesOfGroup({ covers, extent, leastCell }, size) {
     });
     const emoji = covers
         .filter((cover) => cover.style.type === 'emoji')
-        .map((cover) => patchOf('emoji', [cover], EMOJI_STRENGTH));
+        .map((cover) => emojiPatchOf(cover));
     return [...fills, ...emoji];
 }
 

@@ -7,9 +7,10 @@ const boxed = {
     isSound: () => true,
     thickness: ({ bounds }) => shorterSide(bounds),
     withBounds: (shape, bounds) => ({ ...shape, bounds }),
-    emojiSquares: ({ bounds }) => [
-        rectAround(centreOf(bounds), shorterSide(bounds), shorterSide(bounds)),
-    ],
+    emojiSquares: ({ bounds }, overhang) => {
+        const side = Math.min(Math.max(bounds.w, bounds.h), shorterSide(bounds) + 2 * overhang);
+        return [rectAround(centreOf(bounds), side, side)];
+    },
 };
 
 export default boxed;

@@ -64,9 +64,10 @@ export function outlineOf(shape, margin = 0) {
     return KINDS[shape.kind].outline(shape, margin);
 }
 
-// Where an Emoji cover puts its pictures. Each square is turned by the shape's angle.
-export function emojiSquaresOf(shape) {
-    return KINDS[shape.kind].emojiSquares(shape);
+// Where an Emoji cover puts its pictures. Each square is turned by the shape's angle, and may stand out
+// of its bounds by up to `overhang`.
+export function emojiSquaresOf(shape, overhang) {
+    return KINDS[shape.kind].emojiSquares(shape, overhang);
 }
 
 // Moves by whole pixels, so that a move there and back gives the same shape.

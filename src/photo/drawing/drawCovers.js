@@ -32,7 +32,7 @@ export function drawPatches(pen, source, patches, area) {
     const wanted = intersect(area, rectOf(source));
     for (const patch of patches.filter(({ reach }) => wanted && overlaps(reach, wanted))) {
         if (patch.type === 'emoji') {
-            drawEmoji(pen, patch.covers[0]);
+            drawEmoji(pen, patch);
         } else {
             scoped((own) => {
                 const ink = inkFor(own, source, patch, masksOf(patch, patches));

@@ -36,7 +36,7 @@ export default function drawDraft(canvas, source, groups, draft) {
     }
     for (const patch of shown) {
         if (patch.type === 'emoji') {
-            drawEmoji(pen, patch.covers[0]);
+            drawEmoji(pen, patch);
         } else if (isCutOut(patch)) {
             fillShapes(pen, patch.covers, HARD_ERASER);
         } else {

@@ -1,7 +1,6 @@
 'worklet';
 import { Skia } from '@shopify/react-native-skia';
 import EMOJI from '../../../assets/emoji/emoji.json';
-import { emojiSquaresOf } from '../../editing/shapes';
 import { boxOutline, fillOutlines } from './paths';
 
 // Decoded once on each thread that draws. A worklet cannot change its module's variables.
@@ -13,11 +12,11 @@ function emojiImage(emoji) {
     return images[emoji];
 }
 
-// Draws a cover's pictures, whole. It is the blur beneath them that hides the subject.
-export default function drawEmoji(pen, cover) {
-    const image = emojiImage(cover.style.emoji);
-    const { angle } = cover;
-    for (const area of emojiSquaresOf(cover)) {
+// Draws a patch's pictures, whole. It is the blur beneath them that hides the subject.
+export default function drawEmoji(pen, { covers, squares }) {
+    const { angle, style } = covers[0];
+    const image = emojiImage(style.emoji);
+    for (const area of squares) {
         fillOutlines(pen, [boxOutline(area, angle)], { image, area, angle, isSmooth: true });
     }
 }
