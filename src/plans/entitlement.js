@@ -66,9 +66,11 @@ export function isNewPlan(before, after) {
         : before.status === 'free' && ['trial', 'renewing'].includes(after.status);
 }
 
-// What last happened to a plan. That a cancelled one has run out is known without the store.
+// What last happened to a plan. That a cancelled one has run out is known without the store, and
+// that a trial became a paid plan is worth saying only while it still renews.
 export function lastChangeOf({ plan, phase, expiresAt, lastChange }, status) {
-    return plan === 'weekly' && status === 'free'
-        ? { kind: phase === 'trial' ? 'trialEnded' : 'ended', plan, at: expiresAt }
-        : lastChange;
+    if (plan === 'weekly' && status === 'free') {
+        return { kind: phase === 'trial' ? 'trialEnded' : 'ended', plan, at: expiresAt };
+    }
+    return lastChange?.kind === 'converted' && status !== 'renewing' ? null : lastChange;
 }

@@ -17,7 +17,7 @@ export function describeNeed(quota, isSubscriber) {
 }
 
 export const describeWaiting = ({ count = 1 }) =>
-    count === 1 ? '1 photo is waiting to be saved' : `${count} photos are waiting to be saved`;
+    count === 1 ? '1 photo is waiting' : `${count} photos are waiting`;
 
 // The line under a plan's name. `offers` is all that the store sells.
 export function describeOffer(offer, offers) {
@@ -26,7 +26,7 @@ export function describeOffer(offer, offers) {
     }
     const weekly = offers.find(({ period }) => period === 'week');
     return weekly
-        ? `Cheaper after ${plural(Math.floor(offer.amount / weekly.amount) + 1, 'week')}`
+        ? `Cheaper plan after ${plural(Math.floor(offer.amount / weekly.amount) + 1, 'week')}`
         : 'Yours for good';
 }
 
@@ -37,7 +37,7 @@ export const describeTrial = (offer, now) => [
     { when: formatDate(trialEnd(offer, now)), what: `First charge: ${offer.price}` },
 ];
 
-export const TRIAL_USED = 'You have already used the free trial, which is offered only once.';
+export const TRIAL_USED = 'You have already used your one free trial.';
 
 // What buying a plan at `now` commits to.
 export function describeTerms(offer, now) {

@@ -43,7 +43,10 @@ export function describeStatus({ status, entitlement, quota }) {
         grace: () =>
             `Your ${price} renewal failed. Update your payment method by ${formatMoment(expiresAt)} to keep Weekly.`,
         lifetime: () => `${cost}. Unlimited saves, for good.`,
-        unconfirmed: () => `${cost}. Last confirmed on ${formatDate(lastCheckedAt)}.`,
+        unconfirmed: () =>
+            plan === 'weekly'
+                ? `${cost}. The renewal was due by ${formatDate(expiresAt)}.`
+                : `${cost}. Last confirmed on ${formatDate(lastCheckedAt)}.`,
     };
     return { title: status === 'free' ? 'Free' : PLAN_NAMES[plan], detail: details[status]() };
 }

@@ -5,35 +5,23 @@ import ChargeList from '../components/plan/storePage/ChargeList';
 import PlatformStoreLink from '../components/plan/storePage/PlatformStoreLink';
 import SubscriptionBar from '../components/plan/storePage/SubscriptionBar';
 import SubscriptionCard from '../components/plan/storePage/SubscriptionCard';
-import useStoreAnswer from '../components/plan/useStoreAnswer';
-import useStoreCheck from '../components/plan/useStoreCheck';
+import useStorePage from '../components/plan/storePage/useStorePage';
 import Progress from '../components/Progress';
-import { useActions, useApp } from '../state/AppContext';
 import { shared } from '../styles/theme';
 
 // The built-in store's subscription page, which its openManage() opens. A real store has its own.
 export default function StorePage() {
-    const status = useApp((state) => state.plan.status);
-    const { lastCheckedAt, weeklyRenews } = useApp((state) => state.plan.entitlement);
-    const { getCharges, refresh } = useActions().plan;
-    const charges = useStoreAnswer(getCharges, `${lastCheckedAt} ${status}`);
-    const isLoaded = Boolean(charges.answer) && status !== 'unconfirmed';
-    const hasWeekly = weeklyRenews || status === 'ending';
-
-    useStoreCheck();
-
-    function retry() {
-        refresh();
-        charges.retry();
-    }
-
+    const { failed, isLoaded, charges, hasWeekly, run, retry } = useStorePage();
     return (
-        <PlanSheet title="Subscription" foot={isLoaded && hasWeekly && <SubscriptionBar />}>
+        <PlanSheet
+            title="Subscription"
+            foot={isLoaded && hasWeekly && <SubscriptionBar onRequest={run} />}
+        >
             <View style={shared.column}>
-                {charges.failed && <RequestOutcome outcome="unavailable" retry={retry} />}
-                {!charges.failed && !isLoaded && <Progress label="Waiting for the store…" />}
+                {failed && <RequestOutcome outcome="unavailable" retry={retry} />}
+                {!failed && !isLoaded && <Progress label="Waiting for the store…" />}
                 {isLoaded && <SubscriptionCard />}
-                {isLoaded && <ChargeList charges={charges.answer} />}
+                {isLoaded && <ChargeList charges={charges} />}
                 <PlatformStoreLink />
             </View>
         </PlanSheet>

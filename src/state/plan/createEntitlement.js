@@ -52,8 +52,13 @@ export default function createEntitlement(plan, notices, news) {
             unlocked,
             now: reading.time,
             news: news.unlessTold(lastChangeOf(entitlement, status)),
-            justBought: before.justBought && status === before.status,
         });
+
+        // A purchase's confirmation names a renewal, so it must not outlast a cancellation.
+        if (before.unlocked && status !== before.status) {
+            plan.set({ justBought: false });
+            notices.withdraw(describePurchase(before));
+        }
 
         cancelAlarm();
         if (unlocked && !stopped) {

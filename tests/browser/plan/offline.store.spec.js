@@ -1,6 +1,6 @@
 const { decode, sample } = require('../../support/photos');
 const { expect, test } = require('../driver');
-const { atStore, DAY, savesUsed, startWithSavesUsed } = require('./steps');
+const { atStore, charges, DAY, savesUsed, startWithSavesUsed } = require('./steps');
 
 test('acceptance 9: a weekly subscriber, checked 2 days ago, saves offline at no cost', async ({
     app,
@@ -33,11 +33,38 @@ test('a purchase cut off by a reload is neither lost nor charged twice', async (
     await atStore(app, 'setMode', 'interrupted');
     await app.radio('Lifetime').tap();
     await app.press('Continue');
-    await expect.poll(() => atStore(app, 'charges')).toHaveLength(1);
+    await expect.poll(() => charges(app)).toHaveLength(1);
     await expect(app.text('Waiting for the store…')).toBeVisible();
 
     await page.reload();
     await app.press('Settings');
     await expect(app.text(/^Lifetime$/)).toBeVisible();
-    expect(await atStore(app, 'charges')).toHaveLength(1);
+    expect(await charges(app)).toHaveLength(1);
+});
+
+test('a purchase that is never answered gets a message and a check, and is charged once', async ({
+    app,
+    page,
+}) => {
+    await page.clock.install();
+    await page.reload();
+    await app.press('Settings');
+    await app.press('Upgrade');
+    await app.radio('Lifetime').tap();
+    await atStore(app, 'setMode', 'silent');
+    await app.press('Continue');
+    await expect(app.text('Waiting for the store…')).toBeVisible();
+
+    await page.clock.fastForward('00:30');
+    await expect(app.text(/hasn't answered your purchase/)).toBeVisible();
+    await expect(app.button('Continue')).toBeDisabled();
+    await page.screenshot({ path: test.info().outputPath('unanswered.png') });
+
+    await page.clock.fastForward('00:15');
+    await atStore(app, 'setMode', 'normal');
+    await app.press('Check again');
+    await expect(app.text(/no record of that purchase/)).toBeVisible();
+    await app.press('Continue');
+    await expect(app.text(/^Lifetime is yours/)).toBeVisible();
+    expect(await charges(app)).toHaveLength(1);
 });

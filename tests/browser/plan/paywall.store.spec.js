@@ -1,7 +1,7 @@
 // Every state of the Paywall and of the subscription card, at two sizes. Each leaves a screenshot
 // in the test's output folder.
 const { expect, test } = require('../driver');
-const { atStore, DAY, startWithSavesUsed } = require('./steps');
+const { atStore, charges, DAY, startWithSavesUsed } = require('./steps');
 
 for (const viewport of [
     { width: 390, height: 844 },
@@ -43,7 +43,7 @@ for (const viewport of [
             for (const shown of [
                 app.radio('Weekly'),
                 app.radio('Lifetime'),
-                app.text(/no money/),
+                app.text(/^First charge/),
             ]) {
                 await expect(shown).toBeInViewport({ ratio: 1 });
             }
@@ -76,7 +76,7 @@ for (const viewport of [
 
             await atStore(app, 'declinePending');
             await expectPaywall(app, '10-declined', /not approved/);
-            expect(await atStore(app, 'charges')).toEqual([]);
+            expect(await charges(app)).toEqual([]);
 
             await app.press('Continue');
             await expect(app.text(/Waiting for approval/)).toBeVisible();
@@ -88,16 +88,16 @@ for (const viewport of [
             await app.press('Settings');
             await app.press('Upgrade');
             await expectPaywall(app, '11-no-trial', /^\$2\.99 today\. Renews every week/);
-            await expect(app.text(/trial/i)).toBeHidden();
+            await expect(app.text(/already used your one free trial/)).toBeInViewport({ ratio: 1 });
 
             await app.press('Continue');
             await app.press('Upgrade');
-            await expectPaywall(app, '12-upgrade', 'Your current plan');
+            await expectPaywall(app, '12-upgrade', /Lifetime does not cancel Weekly/);
             await expect(app.radio('Weekly')).toBeDisabled();
 
             await app.press('Continue');
-            await expectPaywall(app, '13-both', /Weekly plan still renews/);
-            await expect(app.button('Manage')).toBeInViewport({ ratio: 1 });
+            await expectPaywall(app, '13-both', /still renews/);
+            await expect(app.button('Cancel subscription')).toBeInViewport({ ratio: 1 });
 
             await atStore(app, 'refund');
             await app.page.reload();
@@ -107,6 +107,7 @@ for (const viewport of [
             await app.press('Upgrade');
             await expectPaywall(app, '14-unconfirmed', /no need to buy it again/);
 
+            await app.press('Close');
             await app.press('Terms');
             await expect(app.text('No money changes hands')).toBeVisible();
             await shoot(app, 'paywall-15-terms');
@@ -124,16 +125,26 @@ for (const viewport of [
 
             await atStore(app, 'failRenewals');
             await atStore(app, 'passTime', 7 * DAY);
-            await expectCard(app, '4-grace', /^Payment problem/);
+            await expectCard(app, '4-grace', /renewal failed/);
+            await app.press('Back');
+            await expect(app.button('Manage')).toBeInViewport({ ratio: 1 });
+            await shoot(app, 'home-grace');
+            await app.press('Manage');
+            await expect(app.button('Update payment method')).toBeInViewport({ ratio: 1 });
+            await shoot(app, 'manage-grace');
+            await app.press('Update payment method');
+            await app.press('Close');
+            await app.press('Settings');
 
-            await atStore(app, 'fixPayment');
             await atStore(app, 'setMode', 'unavailable');
-            await atStore(app, 'passTime', 3 * DAY);
-            await expectCard(app, '5-unconfirmed', 'Could not confirm your Weekly plan.');
+            await atStore(app, 'passTime', 7 * DAY);
+            await expectCard(app, '5-unconfirmed', "Couldn't confirm your renewal.");
 
-            await atStore(app, 'cancelWeekly');
             await atStore(app, 'setMode', 'normal');
-            await app.press('Retry');
+            await expect(app.text(/^Renews on/)).toBeVisible();
+            await app.press('Manage');
+            await app.press('Cancel subscription');
+            await app.press('Close');
             await expectCard(app, '6-ending', /Ends on/);
 
             await app.press('Upgrade');

@@ -85,10 +85,11 @@ test.describe('in German', () => {
     });
 });
 
-test('Manage opens a new tab, and leaves the app where it is', async ({ app, page }) => {
+test("the link to Apple's or Google's page opens a new tab", async ({ app, page }) => {
     await page.evaluate(() => (globalThis.open = (...args) => (globalThis.opened = args)));
     await app.press('Settings');
     await app.press('Manage');
+    await app.press(/ subscriptions$/);
     const [url, target] = await page.evaluate(() => globalThis.opened);
     expect([url.endsWith('/account/subscriptions'), target]).toEqual([true, '_blank']);
 });

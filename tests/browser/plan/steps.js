@@ -19,6 +19,9 @@ async function startWithSavesUsed({ page }, freeSavesUsed) {
 const savesUsed = ({ page }) =>
     page.evaluate(() => JSON.parse(localStorage.getItem('quota')).data.freeSavesUsed);
 
+const charges = ({ page }) =>
+    page.evaluate(() => JSON.parse(localStorage.getItem('localStore')).data.charges);
+
 // Returns a list that collects each download from now on.
 function watchDownloads({ page }) {
     const downloads = [];
@@ -26,4 +29,4 @@ function watchDownloads({ page }) {
     return downloads;
 }
 
-module.exports = { atStore, DAY, savesUsed, startWithSavesUsed, watchDownloads };
+module.exports = { atStore, charges, DAY, savesUsed, startWithSavesUsed, watchDownloads };

@@ -16,13 +16,16 @@ import {
 } from '../driver';
 import {
     atStore,
+    blockedAt,
     buy,
+    charges,
     launchWithSavesUsed,
     paywallGone,
     paywallOpen,
     photoWithFace,
     reachExport,
     savesUsed,
+    see,
     subscribe,
 } from './steps';
 
@@ -31,13 +34,6 @@ beforeAll(() => {
     const { setTimeout: start } = globalThis;
     globalThis.setTimeout = (...args) => start(...args).unref();
 });
-
-async function blockedAt(action) {
-    await launchWithSavesUsed(3);
-    await reachExport();
-    await press(action);
-    await paywallOpen();
-}
 
 test('acceptance 7: with 3 saves used, Save opens the Paywall and nothing is saved', async () => {
     await launchWithSavesUsed(0);
@@ -75,7 +71,7 @@ test('acceptance 8: buying Lifetime completes the blocked save, and Settings sho
     await press('Settings');
     await findText('Lifetime');
     expect(device.saved).toHaveLength(1);
-    expect(await atStore('charges')).toMatchObject([{ planId: 'lifetime' }]);
+    expect(await charges()).toMatchObject([{ planId: 'lifetime' }]);
 });
 
 test('acceptance 9: a weekly subscriber, checked 2 days ago, saves offline at no cost', async () => {
@@ -107,7 +103,7 @@ test('double taps on Share and on Continue buy once and share once', async () =>
     await until(() => expect(device.shared).toHaveLength(1));
     await pause(700);
     expect([device.shared.length, device.saved.length]).toEqual([1, 0]);
-    expect(await atStore('charges')).toHaveLength(1);
+    expect(await charges()).toHaveLength(1);
 });
 
 test('a batch warns, stops at the Paywall, and carries on after a purchase', async () => {
@@ -116,10 +112,11 @@ test('a batch warns, stops at the Paywall, and carries on after a purchase', asy
     await pick(photo, photo, photo);
     await findText('1 free save left: enough for 1 of these 3.');
     await press('Blur all faces & save all');
-    await paywallOpen();
+    await findText('2 photos are waiting');
     expect(device.saved).toHaveLength(1);
     await buy('Weekly');
     await until(() => expect(device.saved).toHaveLength(3));
+    await see(/^Free trial started/);
     expect(await savesUsed()).toBe(3);
 });
 
@@ -175,7 +172,7 @@ test('a purchase that ends after Close is kept, and saves nothing unasked', asyn
     await press('Close');
     await paywallGone();
     await atStore('setMode', 'normal');
-    await findText('Unlimited saves are unlocked');
+    await see(/^Lifetime is yours/);
     expect(device.saved).toHaveLength(0);
     await press('Save to Photos');
     await findText('Saved');
@@ -201,23 +198,45 @@ if (Platform.OS === 'android') {
     });
 }
 
-test("Lifetime during Weekly says to cancel Weekly, and Manage opens this phone's store", async () => {
+test('Lifetime during Weekly says what becomes of Weekly, and one tap then cancels it', async () => {
+    await launchWithSavesUsed(0);
+    await subscribe('Weekly');
+    await press('Settings');
+    await press('Upgrade');
+    await findText(/Lifetime does not cancel Weekly, which renews on/);
+    await buy('Lifetime');
+    await findText(/still renews/);
+    await press('Cancel subscription');
+    await until(() => button('Restore'));
+    await findText(/^Weekly is cancelled/);
+    expect(screen.queryByText(/still renews/)).toBeNull();
+    await atStore('passTime', 4 * DAY);
+    await pause();
+    expect(await charges()).toMatchObject([{ planId: 'lifetime' }]);
+});
+
+test('the warning about paying for both stays on Home until its button is tapped', async () => {
     await launchWithSavesUsed(0);
     await subscribe('Weekly');
     await press('Settings');
     await press('Upgrade');
     await buy('Lifetime');
-    await findText('Lifetime is yours');
+    await press('Later');
+    await relaunch();
+    await findText(/still renews/);
+    await press('Cancel subscription');
+    await findText(/^Weekly is cancelled/);
+    expect(screen.queryByText(/still renews/)).toBeNull();
+});
+
+test("the store's page links to this phone's own subscriptions", async () => {
+    await launchWithSavesUsed(0);
+    await press('Settings');
     await press('Manage');
+    await findText('No subscription');
+    await press(/ subscriptions$/);
     const host = Platform.OS === 'ios' ? 'apps.apple.com' : 'play.google.com';
     expect(device.openedUrls).toEqual([expect.stringContaining(host)]);
-
-    await press('Continue');
-    await until(() => button('Restore'));
-    expect(screen.getByText(/Weekly plan still renews/)).toBeOnTheScreen();
-    await atStore('cancelWeekly');
-    await returnToForeground();
-    await until(() => expect(screen.queryByText(/still renews/)).toBeNull());
 });
 
 test('past the 7 days, Home says that it could not confirm the plan, and Retry does', async () => {
@@ -226,7 +245,7 @@ test('past the 7 days, Home says that it could not confirm the plan, and Retry d
     await atStore('setMode', 'unavailable');
     await atStore('passTime', 7 * DAY + 1);
     await relaunch();
-    await findText('Could not confirm your Lifetime plan.');
+    await findText("Couldn't confirm your Lifetime plan.");
     await press('Retry');
     await findText('Store unavailable, try again');
     await atStore('setMode', 'normal');

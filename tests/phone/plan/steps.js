@@ -34,6 +34,16 @@ export const paywallOpen = () => until(() => screen.getByRole('radio', { name: /
 export const paywallGone = () =>
     until(() => expect(screen.queryByRole('button', { name: 'Restore purchases' })).toBeNull());
 
+export async function blockedAt(action) {
+    await launchWithSavesUsed(3);
+    await reachExport();
+    await press(action);
+    await paywallOpen();
+}
+
+// Waits for words that may be both on the screen and in a toast.
+export const see = (words) => until(() => screen.getAllByText(words));
+
 export async function buy(title) {
     await press(new RegExp(`^${title}`), 'radio');
     await press('Continue');

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { describeStatus } from '../../../src/plans/statusWording';
 import { DAY } from '../../../src/utilities/durations';
 import { charges, edit, freshDevice, launch, pass, START, testStore } from './harness';
+import './usLocale';
 
 const END = START + 3 * DAY;
 

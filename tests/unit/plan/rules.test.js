@@ -120,9 +120,9 @@ test("the terms are made from the store's plan alone", () => {
 });
 
 test.each([
-    [299, 1999, 'Cheaper after 7 weeks'],
-    [500, 2000, 'Cheaper after 5 weeks'],
-    [500, 499, 'Cheaper after 1 week'],
+    [299, 1999, 'Cheaper plan after 7 weeks'],
+    [500, 2000, 'Cheaper plan after 5 weeks'],
+    [500, 499, 'Cheaper plan after 1 week'],
 ])('at %i a week, Lifetime at %i is %s', (weekly, amount, words) => {
     const lifetime = { period: null, amount };
     expect(describeOffer(lifetime, [{ period: 'week', amount: weekly }, lifetime])).toBe(words);

@@ -6,6 +6,7 @@ import { STORE_TIMEOUT } from '../../../src/state/plan/createEntitlement';
 import { PURCHASE_TIMEOUT } from '../../../src/state/plan/createShop';
 import { DAY, WEEK } from '../../../src/utilities/durations';
 import { charges, freshDevice, launch, pass, testStore } from './harness';
+import './usLocale';
 
 let app;
 beforeEach(async () => {
@@ -23,6 +24,12 @@ test('a purchase is confirmed with what it is, when it renews and for how much',
     expect(app.toast).toBe(`Weekly started. It ${renewal(WEEK)}`);
     await app.buy('lifetime');
     expect(app.toast).toBe('Lifetime is yours, for $19.99 paid once.');
+});
+
+test('the confirmation of a renewal goes when that renewal is cancelled', async () => {
+    await app.buy('weekly');
+    await app.cancel();
+    expect([app.toast, app.state.justBought]).toEqual([undefined, false]);
 });
 
 test('Restore says that a purchase is pending, with or without a plan beside it', async () => {

@@ -5,7 +5,8 @@ import PlanSheet from '../PlanSheet';
 import useRoom from '../useRoom';
 import PaywallArt from './PaywallArt';
 
-const ROOM_FOR_ART = 630;
+// With less height than this, the picture would push the button out of sight.
+const ROOM_FOR_ART = 540;
 
 // The Paywall when it has something to say in place of something to sell.
 export default function PaywallNotice({ headline, photo, children }) {

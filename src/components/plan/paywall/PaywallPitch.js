@@ -8,9 +8,9 @@ import BlockedPhoto from './BlockedPhoto';
 import PaywallArt from './PaywallArt';
 
 const BENEFITS = ['Unlimited saves and shares', 'Whole batches saved in one go'];
-const THUMBNAIL = { width: 96, height: 64 };
+const THUMBNAIL = { width: 76, height: 56 };
 
-// With less height than these, the picture and the headline would push the prices out of sight.
+// With less height than these, the picture and the pitch would push the prices out of sight.
 const ROOM_FOR_ART = 750;
 const ROOM_FOR_HEADLINE = 630;
 
@@ -47,7 +47,7 @@ export default function PaywallPitch({ need, blocked }) {
                     </AppText>
                 </View>
             )}
-            {(hasHeadline || !blocked) && (
+            {hasHeadline && (
                 <View style={styles.words}>
                     {BENEFITS.map((benefit) => (
                         <View key={benefit} style={shared.row}>

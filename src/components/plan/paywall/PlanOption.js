@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     checkedOption: { borderColor: palette.raspberry, backgroundColor: palette.blush },
     dot: { width: 24, height: 24, borderRadius: 12, borderWidth: 2, borderColor: palette.slate },
     checkedDot: { borderColor: palette.raspberry, backgroundColor: palette.raspberry },
-    name: { flexGrow: 1, flexShrink: 1 },
+    name: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
     title: { fontSize: 18 },
     cost: { alignItems: 'flex-end', marginLeft: 'auto' },
     price: { fontSize: 22 },

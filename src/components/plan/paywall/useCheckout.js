@@ -4,15 +4,13 @@ import { useActions, useApp } from '../../../state/AppContext';
 import useStoreAnswer from '../useStoreAnswer';
 import useStoreRequest from '../useStoreRequest';
 
-// The offer can change when a plan ends, and may load once the store is back.
-const offerSubjectOf = ({ plan }) => `${plan.entitlement.lastChange?.at} ${plan.unreachable}`;
-
 // The plans on offer, the chosen one, and how the last attempt to buy or restore ended.
 // `heldPlan` is already owned, and cannot be chosen.
 export default function useCheckout(heldPlan) {
     const { getPlans, refresh, purchase, restore, dismissNews } = useActions().plan;
     const onOrder = useApp(({ plan }) => plan.unanswered ?? plan.entitlement.pendingPlan);
-    const offer = useStoreAnswer(getPlans, useApp(offerSubjectOf));
+    const lastChangeAt = useApp(({ plan }) => plan.entitlement.lastChange?.at);
+    const offer = useStoreAnswer(getPlans, lastChangeAt);
     const request = useStoreRequest();
     const [chosenId, setChosenId] = useState(onOrder);
 
@@ -45,6 +43,9 @@ export default function useCheckout(heldPlan) {
 
         restore() {
             dismissNews();
+            if (offer.failed) {
+                offer.retry();
+            }
             request.run(restore);
         },
     };

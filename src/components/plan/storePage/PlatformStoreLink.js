@@ -19,7 +19,7 @@ export default function PlatformStoreLink() {
 
     return (
         <View>
-            <PlanNote text={`${NO_MONEY} Its plans are listed only here.`} />
+            <PlanNote text={`${NO_MONEY} Its plans are not among your ${label}.`} />
             <PillButton kind="plain" icon="external-link" label={label} onPress={open} />
         </View>
     );

@@ -6,9 +6,7 @@ import reportStoreError from '../../../state/plan/reportStoreError';
 import { palette, shared } from '../../../styles/theme';
 import AppText from '../../AppText';
 import PillButton from '../../PillButton';
-import RequestOutcome from '../RequestOutcome';
 import StoreButton from '../StoreButton';
-import useStoreRequest from '../useStoreRequest';
 
 async function updatePaymentMethod() {
     try {
@@ -21,33 +19,26 @@ async function updatePaymentMethod() {
 }
 
 // The one tap that cancels or resumes Weekly, under a line that says what it will do.
-export default function SubscriptionBar() {
+export default function SubscriptionBar({ onRequest }) {
     const plan = useApp((state) => state.plan);
     const { cancel, resume } = useActions().plan;
-    const request = useStoreRequest();
     const [label, kind, change] = plan.entitlement.weeklyRenews
         ? ['Cancel subscription', 'outline', cancel]
         : ['Resume subscription', 'main', resume];
 
     return (
         <View style={[shared.column, styles.bar]}>
-            <RequestOutcome {...request} />
             {plan.status === 'grace' && (
                 <PillButton
                     label="Update payment method"
                     disabled={plan.busy}
-                    onPress={() => request.run(updatePaymentMethod)}
+                    onPress={() => onRequest(updatePaymentMethod)}
                 />
             )}
             <AppText variant="small" style={styles.effect}>
                 {describeButton(plan)}
             </AppText>
-            <StoreButton
-                key={label}
-                kind={kind}
-                label={label}
-                onPress={() => request.run(change)}
-            />
+            <StoreButton key={label} kind={kind} label={label} onPress={() => onRequest(change)} />
         </View>
     );
 }
