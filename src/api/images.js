@@ -73,13 +73,13 @@ export default {
         };
     },
 
-    // A JPEG or PNG file as a raster, premultiplied Skia image.
+    // A JPEG or PNG file as a raster, premultiplied Skia image in sRGB.
     async load(name) {
-        return skiaCodec.decode(await files.read(name));
+        return skiaCodec.decodeToSrgb(await files.read(name));
     },
 
     async loadPart(name, rect, size, mimeType) {
         const options = { rect, size, mimeType, quality: DETAIL_QUALITY };
-        return skiaCodec.decode(await bytesOfCopy(files.uri(name), options));
+        return skiaCodec.decodeToSrgb(await bytesOfCopy(files.uri(name), options));
     },
 };

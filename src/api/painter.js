@@ -1,5 +1,6 @@
 import files from './files';
 import graphics from './graphics';
+import { filterFromSrgb } from './images/colours';
 import requireSize from './images/requireSize';
 import skiaCodec from './images/skiaCodec';
 import { scoped, sizeOf } from './skia';
@@ -11,7 +12,8 @@ export default {
 
     // Decodes a JPEG or PNG of this size, awaits `paint(pen)` with a pen on it, and encodes the result.
     async repaint(name, { size, paint, ...options }) {
-        const image = await skiaCodec.decode(await files.read(name));
+        const bytes = await files.read(name);
+        const image = await skiaCodec.decode(bytes);
         const surface = scoped((own) => {
             requireSize(sizeOf(own(image)), size);
             const made = graphics.makeSurface(size.width, size.height);
@@ -21,10 +23,13 @@ export default {
             made.getCanvas().drawImage(image, 0, 0);
             return made;
         });
+        // Covers come in sRGB, and the surface holds the photo's own values.
+        const filter = filterFromSrgb(bytes);
         try {
-            await paint(skiaPen(surface.getCanvas()));
+            await paint(skiaPen(surface.getCanvas(), filter));
             return await skiaCodec.encode(surface, options);
         } finally {
+            filter?.dispose();
             surface.dispose();
         }
     },

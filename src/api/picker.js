@@ -22,7 +22,8 @@ const UNLIMITED = 0;
 // extra photos without a word, so there the app takes them all and counts what it leaves out.
 const enforcesLimit = () => Platform.OS === 'ios' || Platform.Version >= 33;
 
-const picksOf = (result) => (result?.assets ?? []).map(({ uri }) => ({ uri }));
+const picksOf = (result) =>
+    (result?.assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName }));
 
 async function launch(limit) {
     try {

@@ -2,7 +2,8 @@
 import { ImageFormat, Skia } from '@shopify/react-native-skia';
 import once from 'lodash/once';
 import { createWorkletRuntime, runOnRuntimeAsync } from 'react-native-worklets';
-import { pixelFormat, sizeOf } from '../skia';
+import { pixelFormat, scoped, sizeOf } from '../skia';
+import { filterToSrgb } from './colours';
 
 const runtime = once(() => createWorkletRuntime({ name: 'codec' }));
 
@@ -16,14 +17,14 @@ async function run(worklet, ...values) {
 }
 
 // Data.fromBytes takes an array's whole buffer, so `bytes` must not be a view of a larger one.
-async function withEncoded(bytes, worklet) {
+async function withEncoded(bytes, worklet, ...values) {
     const data = Skia.Data.fromBytes(bytes);
     const image = Skia.Image.MakeImageFromEncoded(data);
     try {
         if (!image) {
             throw new Error('Skia does not know this format');
         }
-        return await run(worklet, image);
+        return await run(worklet, image, ...values);
     } finally {
         image?.dispose();
         data.dispose();
@@ -33,6 +34,17 @@ async function withEncoded(bytes, worklet) {
 function toRaster(image) {
     'worklet';
     return image.makeNonTextureImage();
+}
+
+function toFilteredRaster(image, filter) {
+    'worklet';
+    return scoped((own) => {
+        const surface = own(Skia.Surface.Make(image.width(), image.height()));
+        const paint = own(Skia.Paint());
+        paint.setColorFilter(filter);
+        surface.getCanvas().drawImage(image, 0, 0, paint);
+        return surface.makeImageSnapshot();
+    });
 }
 
 function findTransparency(image) {
@@ -57,7 +69,17 @@ function toBytes(surface, format, quality) {
 }
 
 export default {
+    // The file's own values, whatever its colour profile.
     decode: (bytes) => withEncoded(bytes, toRaster),
+
+    async decodeToSrgb(bytes) {
+        const filter = filterToSrgb(bytes);
+        try {
+            return await withEncoded(bytes, filter ? toFilteredRaster : toRaster, filter);
+        } finally {
+            filter?.dispose();
+        }
+    },
 
     hasTransparency: (bytes) => withEncoded(bytes, findTransparency),
 

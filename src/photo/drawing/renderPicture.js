@@ -6,14 +6,15 @@ import paintPart from './paintPart';
 
 const QUALITY = 88;
 
-// The part `rect` of a photo with its covers, as a data URI, at most `longest` pixels on a side.
 // Pictures for the screen stay in memory, so no file has to be cleaned up after them.
+export function pictureUri(image) {
+    return `data:image/jpeg;base64,${image.encodeToBase64(ImageFormat.JPEG, QUALITY)}`;
+}
+
+// The part `rect` of a photo with its covers, as a data URI, at most `longest` pixels on a side.
 export function renderPart(source, covers, rect, longest) {
     const scale = longest / Math.max(rect.w, rect.h);
-    const jpeg = scoped((own) =>
-        own(paintPart(source, covers, rect, scale)).encodeToBase64(ImageFormat.JPEG, QUALITY),
-    );
-    return `data:image/jpeg;base64,${jpeg}`;
+    return scoped((own) => pictureUri(own(paintPart(source, covers, rect, scale))));
 }
 
 export function renderPhoto(photo, covers, longest) {

@@ -4,7 +4,7 @@ import { createReader } from 'exifreader/core';
 import { avif, heic, jpeg, png, tiff, webp } from 'exifreader/formats';
 import { exif } from 'exifreader/groups';
 import piexif from 'piexifjs';
-import { bytesOfText } from './formats/bytes';
+import { bytesOfText } from '../../utilities/bytes';
 
 const ALLOWED = {
     '0th': ['Make', 'Model', 'DateTime'],

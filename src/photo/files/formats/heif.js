@@ -1,5 +1,5 @@
 // HEIC and AVIF, which share a container.
-import { includesText, textAt, viewOf } from './bytes';
+import { includesText, textAt, viewOf } from '../../../utilities/bytes';
 
 const ALPHA_LAYER_NAMES = ['urn:mpeg:hevc:2015:auxid:1', 'auxiliary:alpha'];
 

@@ -1,40 +1,16 @@
 import piexif from 'piexifjs';
-import { bigEndian, bytesOfText, includesText, join, textAt } from './bytes';
+import { isProfileSegment, readSegments } from '../../../api/images/fileParts';
+import { bigEndian, bytesOfText, includesText, join, textAt } from '../../../utilities/bytes';
 
 const JFIF = 0xe0;
 const EXIF = 0xe1;
-const PROFILE = 0xe2;
 const ADOBE = 0xee;
-const START_OF_SCAN = 0xda;
 const END_OF_IMAGE = 0xd9;
 
 // Application segments and comments: everything but the picture itself.
 const isAnnotation = ({ marker }) => marker >= JFIF;
 
-const isProfile = ({ marker, whole }) =>
-    marker === PROFILE && textAt(whole, 4, 12) === 'ICC_PROFILE\0';
-
 const exifSegment = (tags) => join([[0xff, EXIF], bigEndian(tags.length + 2, 2), tags]);
-
-// The segments before the pixel data, and where that data starts (-1 if the file ends first).
-function readSegments(bytes) {
-    const segments = [];
-    let at = 2;
-    while (at + 4 <= bytes.length) {
-        const marker = bytes[at + 1];
-        // Decoders skip padding between segments.
-        if (bytes[at] !== 0xff || marker === 0xff || marker === 0) {
-            at += 1;
-        } else if (marker === START_OF_SCAN) {
-            return { segments, scanStart: at };
-        } else {
-            const end = at + 2 + ((bytes[at + 2] << 8) | bytes[at + 3]);
-            segments.push({ marker, whole: bytes.subarray(at, end) });
-            at = end;
-        }
-    }
-    return { segments, scanStart: -1 };
-}
 
 // The position after the picture's end marker, or -1. Pixel data never holds that marker.
 function endOfPicture(bytes, scanStart) {
@@ -67,7 +43,7 @@ export default {
     // The segments of an RGB profile. Skia converts grey, CMYK and table profiles as it decodes.
     colourParts(bytes) {
         const parts = readSegments(bytes)
-            .segments.filter(isProfile)
+            .segments.filter(isProfileSegment)
             .map(({ whole }) => whole);
         return parts.some((part) => includesText(part, 'rXYZ')) ? parts : [];
     },
@@ -79,7 +55,7 @@ export default {
             exifSegment(
                 bytesOfText(piexif.dump({ '0th': { [piexif.ImageIFD.Orientation]: orientation } })),
             ),
-            ...wholesWhere((segment) => segment.marker === ADOBE || isProfile(segment)),
+            ...wholesWhere((segment) => segment.marker === ADOBE || isProfileSegment(segment)),
         ]),
 
     // The picture with the given colour parts and EXIF block, and nothing else that it carried.

@@ -1,7 +1,7 @@
 import CRC32 from 'crc-32';
-import { bigEndian, bytesOfText, join, textAt, viewOf } from './bytes';
+import { isPng, PNG_SIGNATURE, readChunks } from '../../../api/images/fileParts';
+import { bigEndian, bytesOfText, join } from '../../../utilities/bytes';
 
-const SIGNATURE = '\x89PNG\r\n\x1a\n';
 const PICTURE_CHUNKS = ['PLTE', 'tRNS', 'IDAT', 'IEND'];
 const COLOUR_CHUNKS = ['iCCP', 'cICP', 'gAMA', 'cHRM', 'sRGB'];
 
@@ -9,21 +9,6 @@ const COLOUR_CHUNKS = ['iCCP', 'cICP', 'gAMA', 'cHRM', 'sRGB'];
 const COLOUR_TYPE_AT = 25;
 const HAS_COLOUR = 2;
 const HAS_ALPHA = 4;
-
-// The complete chunks, up to the end marker.
-function readChunks(bytes) {
-    const view = viewOf(bytes);
-    const chunks = [];
-    let at = SIGNATURE.length;
-    while (at + 12 <= bytes.length && chunks.at(-1)?.type !== 'IEND') {
-        const end = at + 12 + view.getUint32(at);
-        if (end <= bytes.length) {
-            chunks.push({ type: textAt(bytes, at + 4, 4), whole: bytes.subarray(at, end) });
-        }
-        at = end;
-    }
-    return chunks;
-}
 
 const chunksOf = (bytes, types) =>
     readChunks(bytes)
@@ -36,7 +21,7 @@ function makeChunk(type, data) {
 }
 
 export default {
-    matches: (bytes) => textAt(bytes, 0, SIGNATURE.length) === SIGNATURE,
+    matches: isPng,
 
     isWhole: (bytes) => chunksOf(bytes, ['IEND']).length > 0,
 
@@ -50,13 +35,13 @@ export default {
     // The first picture and its colours, with no orientation.
     plain: (bytes) =>
         join([
-            bytesOfText(SIGNATURE),
+            bytesOfText(PNG_SIGNATURE),
             ...chunksOf(bytes, ['IHDR', ...COLOUR_CHUNKS, ...PICTURE_CHUNKS]),
         ]),
 
     rebuild: (bytes, colourParts, exif) =>
         join([
-            bytesOfText(SIGNATURE),
+            bytesOfText(PNG_SIGNATURE),
             ...chunksOf(bytes, ['IHDR']),
             ...colourParts,
             ...(exif ? [makeChunk('eXIf', exif)] : []),

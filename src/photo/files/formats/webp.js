@@ -1,4 +1,4 @@
-import { bytesOfText, textAt, viewOf } from './bytes';
+import { bytesOfText, textAt, viewOf } from '../../../utilities/bytes';
 
 export default {
     matches: (bytes) => textAt(bytes, 0, 4) === 'RIFF' && textAt(bytes, 8, 4) === 'WEBP',

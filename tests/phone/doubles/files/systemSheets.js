@@ -26,12 +26,14 @@ const fileAt = (uri) => ({ name: basename(uri), bytes: readFileSync(fileURLToPat
 
 // Copies land in the cache one by one, and are all named .jpeg, as Android names a HEIC.
 function copyIn(selection) {
-    const assets = selection.map((item) => {
+    const assets = selection.map((item, index) => {
         if (item instanceof Error) {
             throw item;
         }
         const bytes = typeof item === 'string' ? readFileSync(item) : item;
-        return { uri: writeToCache('ImagePicker', '.jpeg', bytes), width: -1, height: -1 };
+        const fileName = typeof item === 'string' ? basename(item) : `IMG_${index + 1}.jpg`;
+        const uri = writeToCache('ImagePicker', '.jpeg', bytes);
+        return { uri, fileName, width: -1, height: -1 };
     });
     return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
 }
