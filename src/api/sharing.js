@@ -8,7 +8,7 @@ const LATE_READER_MS = 5 * 60 * 1000;
 const UNIFORM_TYPES = { 'image/jpeg': 'public.jpeg', 'image/png': 'public.png' };
 
 export default {
-    // Resolves when the sheet has closed, whether or not anything was sent.
+    // Resolves when the sheet has closed. expo-sharing does not say whether anything was sent.
     async share({ name, bytes, mimeType }, onOpen) {
         const scratch = files.scratch(name);
         let readsLate = false;
@@ -17,6 +17,7 @@ export default {
             await onOpen();
             await shareAsync(files.uri(scratch), { mimeType, UTI: UNIFORM_TYPES[mimeType] });
             readsLate = Platform.OS === 'android';
+            return { isCancelled: false };
         } finally {
             if (readsLate) {
                 setTimeout(() => files.remove(scratch), LATE_READER_MS);

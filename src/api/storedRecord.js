@@ -5,8 +5,10 @@ import reportError from '../utilities/reportError';
 export class NewerRecordError extends Error {}
 
 // One stored value, kept under `key` as { version, data }. `migrations[n]` turns the data of version
-// n into that of version n + 1, and `isValid` checks the result. See docs/storage.md.
-export default function storedRecord(key, { version, migrations = {}, isValid }) {
+// n into that of version n + 1, and `isValid` checks the result. A record that keeps parts of itself
+// under other keys reads them in `gather(data)`, before any migration. See docs/storage.md.
+export default function storedRecord(key, kind) {
+    const { version, migrations = {}, isValid, gather = (data) => data } = kind;
     let isNewer = false;
 
     function refuseIfNewer() {
@@ -24,7 +26,7 @@ export default function storedRecord(key, { version, migrations = {}, isValid })
         if (text === null) {
             return null;
         }
-        let { data } = stored;
+        let data = await gather(stored.data);
         for (let from = stored.version; from !== version; from += 1) {
             data = migrations[from](data);
         }

@@ -7,7 +7,8 @@ import Banner from './Banner';
 const NEEDS = {
     pick: {
         source: picker,
-        message: 'Photo access is off. Allow it to choose the photos that you want to edit.',
+        message:
+            'Photo access is off. Allow it to save to Photos, or tap Add photos again to edit and share without it.',
     },
     save: {
         source: library,

@@ -5,7 +5,8 @@ import AppText from './AppText';
 import IconButton from './IconButton';
 
 // A screen: the header with its mint stripe, the content, and an optional mint bar at the foot.
-export default function Page({ title, onBack, action, footer, children }) {
+// The header has room for two icon buttons as its `action`.
+export default function Page({ title, subtitle, onBack, action, footer, children }) {
     const insets = useSafeAreaInsets();
     return (
         <View style={[styles.page, !footer && { paddingBottom: insets.bottom }]}>
@@ -20,16 +21,30 @@ export default function Page({ title, onBack, action, footer, children }) {
                         />
                     )}
                 </View>
-                <AppText
-                    role="heading"
-                    variant="title"
-                    numberOfLines={1}
-                    maxFontSizeMultiplier={1.2}
-                    style={styles.title}
-                >
-                    {title}
-                </AppText>
-                <View style={[styles.side, styles.right]}>{action}</View>
+                <View style={styles.titles}>
+                    <AppText
+                        role="heading"
+                        variant="title"
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={1.2}
+                        style={[styles.title, subtitle && styles.smallTitle]}
+                    >
+                        {title}
+                    </AppText>
+                    {subtitle && (
+                        <AppText
+                            variant="bold"
+                            numberOfLines={1}
+                            maxFontSizeMultiplier={1.2}
+                            style={[styles.title, styles.subtitle]}
+                        >
+                            {subtitle}
+                        </AppText>
+                    )}
+                </View>
+                <View style={[styles.side, styles.right, action && styles.twoButtons]}>
+                    {action}
+                </View>
             </View>
             <View style={styles.content}>{children}</View>
             {footer && (
@@ -52,7 +67,11 @@ const styles = StyleSheet.create({
     },
     side: { flex: 1, flexDirection: 'row', minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET },
     right: { justifyContent: 'flex-end' },
-    title: { flexShrink: 1, color: palette.white },
+    twoButtons: { minWidth: 2 * TOUCH_TARGET },
+    titles: { flexShrink: 1 },
+    title: { color: palette.white, textAlign: 'center' },
+    smallTitle: { fontSize: 20, lineHeight: 24 },
+    subtitle: { fontSize: 13, lineHeight: 17 },
     content: { flex: 1 },
     footer: { backgroundColor: palette.mint },
 });

@@ -17,11 +17,12 @@ export default function PillButton({
     return (
         <Touchable
             aria-label={label}
+            purpose={label}
             style={[
                 shared.centred,
                 styles.pill,
                 styles[kind],
-                kind === 'main' && props.disabled && styles.dead,
+                kind === 'main' && props.disabled && styles.mainDisabled,
                 style,
             ]}
             {...props}
@@ -47,7 +48,7 @@ const styles = StyleSheet.create({
         borderRadius: 26,
     },
     main: { backgroundColor: palette.raspberry },
-    dead: { backgroundColor: palette.charcoal },
+    mainDisabled: { backgroundColor: palette.charcoal },
     outline: { backgroundColor: palette.white, borderColor: palette.raspberry, borderWidth: 2 },
     plain: { paddingHorizontal: 10 },
     label: { flexShrink: 1, textAlign: 'center' },

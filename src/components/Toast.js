@@ -2,24 +2,27 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import feedback from '../api/feedback';
-import { useApp } from '../state/AppContext';
+import { useActions, useApp } from '../state/AppContext';
 import { palette } from '../styles/theme';
 import AppText from './AppText';
 
-const SHOWN_MS = 4500;
+const SHORTEST_MS = 4500;
+const MS_PER_CHARACTER = 80;
 
 // The passing message, under the header of whichever screen is open.
 export default function Toast() {
-    const { toast, actions } = useApp();
+    const toast = useApp((state) => state.toast);
+    const { notices } = useActions();
     const insets = useSafeAreaInsets();
 
     useEffect(() => {
         if (toast) {
-            const timer = setTimeout(actions.notices.dismiss, SHOWN_MS);
+            const readingTime = Math.max(SHORTEST_MS, MS_PER_CHARACTER * toast.message.length);
+            const timer = setTimeout(notices.dismiss, readingTime);
             feedback.announceAlert(toast.message);
             return () => clearTimeout(timer);
         }
-    }, [toast, actions]);
+    }, [toast, notices]);
 
     return (
         toast && (

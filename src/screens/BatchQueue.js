@@ -1,60 +1,31 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
-import AccessBanner from '../components/AccessBanner';
+import { ScrollView, StyleSheet } from 'react-native';
 import AppText from '../components/AppText';
 import Page from '../components/Page';
-import PillButton from '../components/PillButton';
-import SavesLeft from '../components/plan/SavesLeft';
-import usePaywall from '../components/plan/usePaywall';
-import Progress from '../components/Progress';
-import BatchSummary from '../components/queue/BatchSummary';
+import BatchBar from '../components/queue/BatchBar';
 import QueueRow from '../components/queue/QueueRow';
+import useQueueCommands from '../components/queue/useQueueCommands';
 import Touchable from '../components/Touchable';
-import useAsk from '../components/useAsk';
-import { useApp } from '../state/AppContext';
-import { batchCosts } from '../state/photos/createBatch';
-import { hasUnsavedEdits } from '../state/photos/status';
+import { useActions, useApp } from '../state/AppContext';
 import { palette, shared } from '../styles/theme';
 
 export default function BatchQueue({ navigation }) {
-    const { photos, batch, settings, actions } = useApp();
+    const { batch } = useActions();
+    const photos = useApp((state) => state.photos);
+    const isRunning = useApp((state) => state.batch?.end === null);
     const isFocused = useIsFocused();
-    const showPaywall = usePaywall();
-    const ask = useAsk();
-    const isRunning = batch?.end === null;
-    const costs = isFocused && !isRunning ? batchCosts(photos, settings.defaultStyle) : [];
+    const { open, retry, remove, clear, saveAll } = useQueueCommands();
+    const isEmpty = photos.length === 0;
 
-    // Leaving stops a run, and drops the unreadable photos, whose message has now been seen.
-    useEffect(
-        () =>
-            navigation.addListener('beforeRemove', () => {
-                actions.batch.close();
-                actions.queue.remove((photo) => photo.step === 'unreadable');
-            }),
-        [navigation, actions],
-    );
+    // Leaving stops a run.
+    useEffect(() => navigation.addListener('beforeRemove', batch.close), [navigation, batch]);
 
-    const open = useLatestCallback(({ id, step }) => {
-        if (!isRunning && step !== 'unreadable') {
-            actions.batch.close();
-            navigation.navigate('Editor', { id, fromQueue: true });
-        }
-    });
-
-    async function clear() {
-        const question = {
-            title: 'Some edits have not been saved',
-            options: ['Discard', 'Keep editing'],
-            destructive: 'Discard',
-            cancel: 'Keep editing',
-        };
-        if (!photos.some(hasUnsavedEdits) || (await ask(question)) === 'Discard') {
-            actions.queue.remove(() => true);
+    useEffect(() => {
+        if (isEmpty && isFocused) {
             navigation.goBack();
         }
-    }
+    }, [isEmpty, isFocused, navigation]);
 
     return (
         <Page
@@ -71,37 +42,7 @@ export default function BatchQueue({ navigation }) {
                     </AppText>
                 </Touchable>
             }
-            footer={
-                <View style={[shared.column, styles.footer]}>
-                    {batch?.end === 'denied' && (
-                        <AccessBanner need="save" onAllowed={actions.batch.close} />
-                    )}
-                    {batch?.end && batch.end !== 'denied' && (
-                        <BatchSummary photos={photos} end={batch.end} />
-                    )}
-                    {isRunning ? (
-                        <View style={[shared.row, styles.progress]}>
-                            <Progress
-                                label={`Saving ${Math.min(batch.done + 1, batch.total)} of ${batch.total}`}
-                            />
-                            <PillButton label="Stop" onPress={actions.batch.stop} />
-                        </View>
-                    ) : (
-                        <>
-                            <SavesLeft edits={costs} />
-                            {batch && !costs.length ? (
-                                <PillButton label="Finish" onPress={navigation.goBack} />
-                            ) : (
-                                <PillButton
-                                    label="Blur all faces & save all"
-                                    disabled={!costs.length}
-                                    onPress={() => actions.batch.run(showPaywall)}
-                                />
-                            )}
-                        </>
-                    )}
-                </View>
-            }
+            footer={<BatchBar photos={photos} onSaveAll={saveAll} onFinish={clear} />}
         >
             <ScrollView contentContainerStyle={[shared.column, styles.list]}>
                 {photos.map((photo, index) => (
@@ -110,7 +51,10 @@ export default function BatchQueue({ navigation }) {
                         photo={photo}
                         number={index + 1}
                         isInView={isFocused}
+                        isLocked={isRunning}
                         onOpen={open}
+                        onRetry={retry}
+                        onRemove={remove}
                     />
                 ))}
             </ScrollView>
@@ -122,6 +66,4 @@ const styles = StyleSheet.create({
     clear: { paddingHorizontal: 8 },
     clearLabel: { color: palette.white },
     list: { padding: 10, gap: 8 },
-    footer: { padding: 10, gap: 8 },
-    progress: { justifyContent: 'space-between' },
 });

@@ -1,33 +1,40 @@
 import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import Workspace from '../components/editor/Workspace';
 import Page from '../components/Page';
-import { useApp } from '../state/AppContext';
+import useLeaveGuard from '../components/useLeaveGuard';
+import { useActions, useApp } from '../state/AppContext';
+import { photoById } from '../state/photos/createQueue';
+import { isUnreadable, reachExport } from '../state/photos/photo';
 
 export default function Editor({ navigation, route }) {
     const { id, fromQueue } = route.params;
-    const { photos, actions } = useApp();
-    const photo = photos.find((each) => each.id === id);
-    const problem = photo?.step === 'unreadable' && photo.errorMessage;
+    const { queue, preparer } = useActions();
+    const photo = useApp(photoById(id));
+    const problem = photo && isUnreadable(photo) ? photo.errorMessage : null;
+
+    const openExport = useLatestCallback(() => {
+        queue.update(id, reachExport);
+        navigation.navigate('Export', { id, fromQueue });
+    });
+
+    useLeaveGuard(id, { fromQueue, onSave: openExport });
+
+    useEffect(() => {
+        preparer.favour(id);
+    }, [preparer, id]);
 
     // A photo that cannot be read hands its message to the screen that opened it.
     useEffect(() => {
         if (problem && fromQueue) {
-            navigation.goBack();
+            navigation.popTo('BatchQueue');
         } else if (problem) {
             navigation.popTo('Home', { problem });
-            actions.queue.remove((each) => each.id === id);
         }
-    }, [problem, fromQueue, id, navigation, actions]);
+    }, [problem, fromQueue, navigation]);
 
     if (!photo || problem) {
         return <Page title="Editor" />;
     }
-    return (
-        <Workspace
-            key={id}
-            photo={photo}
-            fromQueue={fromQueue}
-            onDone={() => navigation.navigate('Export', { id, fromQueue })}
-        />
-    );
+    return <Workspace photo={photo} onDone={openExport} />;
 }

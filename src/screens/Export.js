@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import AccessBanner from '../components/AccessBanner';
 import Banner from '../components/Banner';
 import BusyOverlay from '../components/BusyOverlay';
@@ -11,24 +11,39 @@ import Page from '../components/Page';
 import PillButton from '../components/PillButton';
 import SavesLeft from '../components/plan/SavesLeft';
 import Progress from '../components/Progress';
-import { useApp } from '../state/AppContext';
-import { costOf } from '../state/photos/createSaver';
-import { shared } from '../styles/theme';
+import ScrollArea from '../components/ScrollArea';
+import { useActions, useApp } from '../state/AppContext';
+import { photoById } from '../state/photos/createQueue';
+import { chooseMetadata, costOf, stripsMetadata } from '../state/photos/photo';
+import { palette, shared } from '../styles/theme';
 
 export default function Export({ navigation, route }) {
     const { id, fromQueue } = route.params;
-    const { photos, settings, actions } = useApp();
-    const photo = photos.find((each) => each.id === id);
-    const [stripMetadata, setStripMetadata] = useState(settings.stripMetadata);
+    const { queue, notices } = useActions();
+    const photo = useApp(photoById(id));
+    const settings = useApp((state) => state.settings);
+    const details = useRef(null);
 
     const finish = () => navigation.popTo(fromQueue ? 'BatchQueue' : 'Home');
-    const { way, phase, message, deliver, reset } = useDelivery(id, stripMetadata, (done) => {
+    const { way, phase, message, isBusy, deliver, reset } = useDelivery(id, (done) => {
         if (fromQueue && done === 'save') {
-            actions.notices.toast('Saved');
+            notices.toast('Saved');
             finish();
         }
     });
-    const isBusy = phase === 'asking' || phase === 'working';
+
+    // Each outcome is shown at the top of the details.
+    useEffect(() => {
+        details.current?.scrollTo({ y: 0 });
+    }, [phase]);
+
+    // The switch always describes the file: it holds still while one is made, and "Saved" goes with it.
+    function setStripMetadata(stripMetadata) {
+        if (!isBusy) {
+            queue.update(id, chooseMetadata, stripMetadata);
+            reset();
+        }
+    }
 
     if (!photo) {
         return <Page title="Export" />;
@@ -57,10 +72,7 @@ export default function Export({ navigation, route }) {
             }
         >
             <Preview photo={photo} />
-            <ScrollView
-                style={styles.details}
-                contentContainerStyle={[shared.column, styles.column]}
-            >
+            <ScrollArea ref={details} contentContainerStyle={[shared.column, styles.details]}>
                 {phase === 'done' && (
                     <Banner
                         tone="success"
@@ -82,17 +94,25 @@ export default function Export({ navigation, route }) {
                     />
                 )}
                 <ExportDetails photo={photo} />
-                <MetadataSwitch value={stripMetadata} onChange={setStripMetadata} />
-                <SavesLeft {...costOf(photo.edit)} />
-            </ScrollView>
+                <SavesLeft {...costOf(photo)} />
+            </ScrollArea>
+            <View style={styles.pinned}>
+                <View style={[shared.column, styles.metadata]}>
+                    <MetadataSwitch
+                        value={stripsMetadata(photo, settings)}
+                        onChange={setStripMetadata}
+                    />
+                </View>
+            </View>
             {phase === 'working' && way === 'save' && <BusyOverlay label="Saving…" />}
         </Page>
     );
 }
 
 const styles = StyleSheet.create({
-    details: { flexGrow: 0 },
-    column: { paddingVertical: 12, gap: 8 },
+    details: { paddingVertical: 8, gap: 8 },
+    pinned: { borderTopWidth: 1, borderTopColor: palette.grey },
+    metadata: { paddingVertical: 4 },
     buttons: { padding: 10, gap: 8 },
     save: { flex: 1, paddingHorizontal: 8 },
 });

@@ -1,5 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AccessBanner from '../components/AccessBanner';
@@ -8,44 +8,60 @@ import Banner from '../components/Banner';
 import HomeBackdrop from '../components/HomeBackdrop';
 import IconButton from '../components/IconButton';
 import PillButton from '../components/PillButton';
-import SavesLeft from '../components/plan/SavesLeft';
-import { useApp } from '../state/AppContext';
+import PlanLine from '../components/plan/PlanLine';
+import { useActions, useApp } from '../state/AppContext';
+import { MAX_PHOTOS } from '../state/photos/createIntake';
+import { isSaved, isUnreadable } from '../state/photos/photo';
 import { palette, shared } from '../styles/theme';
 import plural from '../utilities/plural';
+import reportError from '../utilities/reportError';
 import { messageOf } from '../utilities/UserError';
 
+const QUEUE_FULL = `The queue holds ${MAX_PHOTOS} photos, which is its limit. Save or clear them first.`;
+
 export default function Home({ navigation, route }) {
-    const { photos, actions } = useApp();
+    const { queue, intake } = useActions();
+    const queued = useApp(({ photos }) => photos.length);
+    const unfinished = useApp(({ photos }) => photos.filter((photo) => !isSaved(photo)).length);
+    const isFocused = useIsFocused();
     const insets = useSafeAreaInsets();
-    const [isPicking, setPicking] = useState(false);
-    const [isDenied, setDenied] = useState(false);
+    // 'picking', and then the status that the pick ended with.
+    const [pickStatus, setPickStatus] = useState(null);
     const problem = route.params?.problem;
-    const unfinished = photos.filter((photo) => photo.status !== 'saved');
 
-    useFocusEffect(
-        useCallback(() => {
-            actions.queue.tidy();
-        }, [actions]),
-    );
-
-    const open = (ids) =>
-        ids.length === 1
-            ? navigation.navigate('Editor', { id: ids[0] })
-            : navigation.navigate('BatchQueue');
+    // A save that was under way may end after the return to Home, hence `unfinished`.
+    useEffect(() => {
+        if (isFocused) {
+            queue.removeFinished();
+        }
+    }, [isFocused, unfinished, queue]);
 
     async function addPhotos() {
-        setPicking(true);
+        setPickStatus('picking');
         navigation.setParams({ problem: undefined });
         try {
-            const result = await actions.intake.pick();
-            setDenied(result.isDenied);
-            if (result.ids.length) {
-                open(result.ids);
+            const { status, ids } = await intake.pick({ evenIfDenied: pickStatus === 'denied' });
+            setPickStatus(status);
+            if (ids.length === 1) {
+                navigation.navigate('Editor', { id: ids[0] });
+            } else if (ids.length > 1) {
+                navigation.navigate('BatchQueue');
             }
         } catch (error) {
+            reportError(error, 'picking photos');
+            setPickStatus(null);
             navigation.setParams({ problem: messageOf(error, "Couldn't open the photo picker") });
         }
-        setPicking(false);
+    }
+
+    function resume() {
+        const [photo] = queue.all();
+        navigation.setParams({ problem: undefined });
+        if (queued === 1 && photo.isSingle && !isUnreadable(photo)) {
+            navigation.navigate('Editor', { id: photo.id });
+        } else {
+            navigation.navigate('BatchQueue');
+        }
     }
 
     return (
@@ -76,25 +92,27 @@ export default function Home({ navigation, route }) {
                 ]}
             >
                 {problem && <Banner message={problem} />}
-                {isDenied && <AccessBanner need="pick" onAllowed={() => setDenied(false)} />}
+                {pickStatus === 'full' && queued >= MAX_PHOTOS && <Banner message={QUEUE_FULL} />}
+                {pickStatus === 'denied' && (
+                    <AccessBanner need="pick" onAllowed={() => setPickStatus(null)} />
+                )}
                 <AppText style={styles.centre}>Hide faces. Photos stay on this device.</AppText>
                 <PillButton
                     label="Add photos"
                     icon="plus"
-                    disabled={isPicking}
+                    disabled={pickStatus === 'picking'}
                     onPress={addPhotos}
                     style={styles.add}
                 />
-                {unfinished.length > 0 && (
+                {unfinished > 0 && (
                     <PillButton
                         kind="outline"
-                        label={`Resume ${plural(unfinished.length, 'unfinished photo')}`}
-                        onPress={() =>
-                            open(photos.length === 1 && photos[0].isSingle ? [photos[0].id] : [])
-                        }
+                        label={`Resume ${plural(unfinished, 'unfinished photo')}`}
+                        disabled={pickStatus === 'picking'}
+                        onPress={resume}
                     />
                 )}
-                <SavesLeft />
+                <PlanLine />
             </ScrollView>
             <IconButton
                 label="Settings"

@@ -1,5 +1,5 @@
-import picker from '../api/picker';
-import { clearTemporaryFiles, sweepAtLaunch } from '../photo/files/cleanUp';
+import { clearTemporaryFiles } from '../photo/files/cleanUp';
+import reportError from '../utilities/reportError';
 import createNotices from './createNotices';
 import createSettings from './createSettings';
 import createStore from './createStore';
@@ -14,19 +14,22 @@ import createPlan from './plan/createPlan';
 export default function createApp() {
     const store = createStore({ loaded: false });
     const notices = createNotices(store);
-    const settings = createSettings(store, notices);
     const plan = createPlan(store, notices);
     const queue = createQueue(store, notices, plan);
+    const settings = createSettings(store, notices, queue);
     const preparer = createPreparer(queue);
     const intake = createIntake(store, notices, queue, preparer);
-    const saver = createSaver(queue, plan);
+    const saver = createSaver(store, queue, plan);
     const batch = createBatch(store, queue, saver);
 
-    // Files are swept only when the queue is known, or a failed read would delete every photo.
     async function restorePhotos() {
-        await queue.load();
-        await sweepAtLaunch(queue.all().map((photo) => photo.id));
-        await intake.admit(await picker.takePending());
+        try {
+            await queue.load();
+            await intake.admitPending();
+        } catch (error) {
+            reportError(error, 'opening the unfinished photos');
+            notices.toast("Couldn't open the unfinished photos");
+        }
     }
 
     return {
@@ -45,7 +48,7 @@ export default function createApp() {
 
         async start() {
             await Promise.all([settings.load(), plan.load()]);
-            await restorePhotos().catch(() => notices.toast("Couldn't open the unfinished photos"));
+            await restorePhotos();
             store.set({ loaded: true });
             preparer.run();
         },

@@ -1,4 +1,3 @@
-import storage from '../api/storage';
 import reportError from '../utilities/reportError';
 
 // Owns `toast`, the passing message, and the writes that report their failure through it.
@@ -17,7 +16,7 @@ export default function createNotices(store) {
         // Never rejects: a failed write is shown, and the state in memory carries on.
         async persist(record, data) {
             try {
-                await (record.write ? record.write(data) : storage.write(record, data));
+                await record.write(data);
                 return true;
             } catch (error) {
                 reportError(error, 'storing a change');

@@ -1,26 +1,35 @@
-import storage from '../api/storage';
+import conforms from 'lodash/conforms';
+import isBoolean from 'lodash/isBoolean';
+import storedRecord from '../api/storedRecord';
 import { DEFAULT_STYLE } from '../editing/styles';
-import { isStyle } from './photos/records';
+import { isStyle } from './photos/isEdit';
+import { followDefaultStyle } from './photos/photo';
 
-const KEY = 'settings';
+const DEFAULTS = { defaultStyle: DEFAULT_STYLE, stripMetadata: true };
+
+const SETTINGS_RECORD = {
+    version: 1,
+    isValid: conforms({ defaultStyle: isStyle, stripMetadata: isBoolean }),
+};
 
 // Owns `settings`. The free quota has a record of its own, in plan/.
-export default function createSettings(store, notices) {
+export default function createSettings(store, notices, queue) {
+    const record = storedRecord('settings', SETTINGS_RECORD);
+
     return {
         async load() {
-            const stored = await storage.read(KEY).catch(() => null);
-            const defaultStyle = isStyle(stored?.defaultStyle)
-                ? stored.defaultStyle
-                : DEFAULT_STYLE;
-            store.set({
-                settings: { defaultStyle, stripMetadata: stored?.stripMetadata !== false },
-            });
+            store.set({ settings: await record.readOr(DEFAULTS) });
         },
 
         change(changes) {
             const settings = { ...store.get().settings, ...changes };
             store.set({ settings });
-            notices.persist(KEY, settings);
+            notices.persist(record, settings);
+            if (changes.defaultStyle) {
+                for (const { id } of queue.all()) {
+                    queue.update(id, followDefaultStyle, changes.defaultStyle);
+                }
+            }
         },
     };
 }

@@ -19,11 +19,19 @@ async function drive(page) {
         );
 
     // `type` is touchStart, touchMove, touchEnd or touchCancel; `points` are the fingers then down.
-    const touch = (type, points = []) =>
+    const rawTouch = (type, points = []) =>
         session.send('Input.dispatchTouchEvent', {
             type,
             touchPoints: points.map((point, id) => ({ ...point, id })),
         });
+
+    // The same for a touch that is meant, which does not come so fast as to be taken for a stray one.
+    async function touch(type, points) {
+        if (type === 'touchStart') {
+            await page.getByTestId('stray-tap-shield').waitFor({ state: 'detached' });
+        }
+        await rawTouch(type, points);
+    }
 
     // Plays one path for each finger.
     async function swipe(...paths) {
@@ -41,13 +49,14 @@ async function drive(page) {
         page,
         button,
         frames,
+        rawTouch,
         touch,
         swipe,
         press: (name) => button(name).tap(),
         radio: (name) => page.getByRole('radio', { name: new RegExp(`^${name}`) }),
         faces: () => page.getByRole('switch', { name: /^Face \d/ }),
         face: (number) => page.getByRole('switch', { name: new RegExp(`^Face ${number} `) }),
-        regions: () => page.getByRole('button', { name: /^(Region|Stroke) \d/ }),
+        regions: () => page.getByRole('button', { name: /^(Region|Oval|Stroke) \d/ }),
         text: (text) => page.getByText(text).filter({ visible: true }).first(),
         photoBox: () => page.getByRole('img', { name: 'Photo', exact: true }).boundingBox(),
         tapAt: (point) => swipe([point]),

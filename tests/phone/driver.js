@@ -14,7 +14,7 @@ export const button = (name) => screen.getByRole('button', { name });
 export const faces = () => screen.queryAllByRole('switch', { name: /^Face \d/ });
 export const face = (number) =>
     screen.getByRole('switch', { name: new RegExp(`^Face ${number} `) });
-export const regions = () => screen.queryAllByRole('button', { name: /^(Region|Stroke) \d/ });
+export const regions = () => screen.queryAllByRole('button', { name: /^(Region|Oval|Stroke) \d/ });
 export const pause = (ms = 50) => act(() => new Promise((resolve) => setTimeout(resolve, ms)));
 
 // Waits until the control is there and enabled, then presses it.

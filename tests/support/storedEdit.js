@@ -1,28 +1,73 @@
-// Reads and rewrites the stored edit of the app's one photo, for edits too large or exact to make by hand.
+// Reads and rewrites the stored edit of the app's one photo, for edits too large or exact to make by
+// hand. It follows docs/storage.md, and shares no code with the app.
+const { chunk, mapValues } = require('lodash');
 
-const read = ({ page }) =>
-    page.evaluate(() => {
-        const key = Object.keys(localStorage).find((name) => name.startsWith('photo:'));
-        return { key, record: JSON.parse(localStorage[key]) };
-    });
+const POINT_STEPS = 4000;
 
-const storedEdit = async (app) => (await read(app)).record.data.edit;
+function unpack(packed) {
+    if (Array.isArray(packed)) {
+        return chunk(packed, 2).map(([x, y]) => ({ x, y }));
+    }
+    const digits = Buffer.from(packed, 'base64').toString('hex').match(/.../g);
+    return unpack(digits.map((steps) => parseInt(steps, 16) / POINT_STEPS));
+}
 
-// Reopens the Editor with these faces, all hidden, and these manual regions.
+async function read({ page }) {
+    const storage = await page.evaluate(() => ({ ...localStorage }));
+    const key = Object.keys(storage).find((name) => name.startsWith('photo:'));
+    return { storage, key, record: JSON.parse(storage[key]) };
+}
+
+async function storedEdit(app) {
+    const { storage, record } = await read(app);
+    const { rows, ...head } = record.data.edit;
+    const { lines, ...lists } = mapValues(rows, (ids) =>
+        ids.flatMap((id) => JSON.parse(storage[`edit:${record.data.id}:${id}`])),
+    );
+    for (const stroke of lists.regions.filter((region) => region.points)) {
+        stroke.points = unpack(lines.find(({ id }) => id === stroke.points).packed);
+    }
+    return { ...head, ...lists };
+}
+
+// Reopens the Editor with these faces, hidden unless they say otherwise, and these manual regions.
 async function reopenWith(app, faces, regions = []) {
     const { key, record } = await read(app);
-    const numbered = (name) => (item, index) => ({
-        styleOverride: null,
-        ...item,
-        id: `${name}-${index + 1}`,
-        number: index + 1,
-    });
-    Object.assign(record.data.edit, {
-        faces: faces.map((face) => ({ ...face, enabled: true })).map(numbered('face')),
-        regions: regions.map(numbered('region')),
-    });
-    record.data.savedKey = null;
-    await app.page.evaluate((item) => localStorage.setItem(...item), [key, JSON.stringify(record)]);
+    const plain = { angle: 0, styleOverride: null };
+    const lists = {
+        faces: faces.map((face, index) => ({
+            ...plain,
+            kind: 'ellipse',
+            confidence: 1,
+            enabled: true,
+            foundAt: face.bounds,
+            ...face,
+            id: `face-${index + 1}`,
+        })),
+        regions: regions.map((region, index) => ({
+            ...plain,
+            ...region,
+            id: `region-${index + 1}`,
+            number: index + 1,
+            points: region.points && `line-${index}`,
+        })),
+        lines: regions.flatMap(({ points }, index) =>
+            points ? { id: `line-${index}`, packed: points.flatMap(({ x, y }) => [x, y]) } : [],
+        ),
+        dismissed: [],
+        undoStack: [],
+        redoStack: [],
+    };
+    record.data.edit.rows = mapValues(lists, (_, name) => [name]);
+    record.data.saved = null;
+    const entries = Object.entries(lists).map(([name, list]) => [
+        `edit:${record.data.id}:${name}`,
+        JSON.stringify(list),
+    ]);
+    await app.page.evaluate(
+        (items) => items.forEach((item) => localStorage.setItem(...item)),
+        [...entries, [key, JSON.stringify(record)]],
+    );
     await app.page.reload();
     await app.page.getByRole('button', { name: /^Resume/ }).tap();
 }

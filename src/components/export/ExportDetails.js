@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { coversOf, facesStillCovered } from '../../editing/covers';
 import { isWeak } from '../../editing/styles';
 import { stillCoveredNote, WEAK_STYLE } from '../../editing/wording';
+import { hasSearchFailed, savedUnwantedMetadata } from '../../state/photos/photo';
 import { shared } from '../../styles/theme';
 import plural from '../../utilities/plural';
 import AppText from '../AppText';
@@ -16,6 +17,9 @@ export default function ExportDetails({ photo }) {
 
     return (
         <>
+            {savedUnwantedMetadata(photo) && (
+                <Banner message="Your earlier copy still has its metadata. Make a new one, and delete that one." />
+            )}
             <View style={shared.row}>
                 <EditSummary edit={edit} />
                 <View style={styles.file}>
@@ -33,8 +37,8 @@ export default function ExportDetails({ photo }) {
                 </AppText>
             )}
             {!covers.length && <Banner message="Nothing is hidden in this photo." />}
-            {covers.length > 0 && photo.step === 'undetected' && (
-                <Banner message="The search for faces failed. Only what you drew is hidden." />
+            {covers.length > 0 && hasSearchFailed(photo) && (
+                <Banner message="The search for faces failed. Check for any that still show." />
             )}
             {covers.some(({ style }) => isWeak(style)) && (
                 <Banner message={`Low intensity. ${WEAK_STYLE}.`} />

@@ -1,42 +1,42 @@
 import { useRef, useState } from 'react';
-import { useApp } from '../../state/AppContext';
+import { useActions } from '../../state/AppContext';
+import reportError from '../../utilities/reportError';
 import { messageOf } from '../../utilities/UserError';
-import usePaywall from '../plan/usePaywall';
+import useWithPaywall from '../plan/useWithPaywall';
 
-// Saves or shares one photo, by way of the Paywall when needed. `state` is { way, phase, message },
-// where way is 'save' or 'share', and phase is asking, working, done, blocked, denied or failed.
-export default function useDelivery(id, stripMetadata, onDone) {
-    const { saver } = useApp().actions;
-    const showPaywall = usePaywall();
+// Saves or shares one photo, by way of the Paywall when needed. `way` is 'save' or 'share'. `phase` is
+// asking, then working, and ends as the saver's outcome, or as failed with a `message`.
+export default function useDelivery(id, onDone) {
+    const { saver } = useActions();
+    const withPaywall = useWithPaywall();
     const [state, setState] = useState({});
-    const isBusy = useRef(false);
+    const isUnderWay = useRef(false);
 
     async function deliver(way) {
-        if (isBusy.current) {
+        if (isUnderWay.current) {
             return;
         }
-        isBusy.current = true;
+        isUnderWay.current = true;
         setState({ way, phase: 'asking' });
         const onStart = () => setState({ way, phase: 'working' });
-        const attempt = () => saver[way](id, { stripMetadata, onStart });
         try {
-            let phase = await attempt();
-            if (phase === 'blocked' && (await showPaywall())) {
-                phase = await attempt();
-            }
+            const phase = await withPaywall(() => saver[way](id, { onStart }), { photoId: id });
             setState({ way, phase });
             if (phase === 'done') {
                 onDone(way);
             }
         } catch (error) {
-            setState({
-                way,
-                phase: 'failed',
-                message: messageOf(error, `Couldn't ${way} this photo`),
-            });
+            reportError(error, `trying to ${way} a photo`);
+            const message = messageOf(error, `Couldn't ${way} this photo`);
+            setState({ way, phase: 'failed', message });
         }
-        isBusy.current = false;
+        isUnderWay.current = false;
     }
 
-    return { ...state, deliver, reset: () => setState({}) };
+    return {
+        ...state,
+        isBusy: state.phase === 'asking' || state.phase === 'working',
+        deliver,
+        reset: () => setState({}),
+    };
 }

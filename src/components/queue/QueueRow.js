@@ -1,84 +1,109 @@
 import capitalize from 'lodash/capitalize';
 import { memo } from 'react';
-import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
-import { isPrepared, isSavedBare } from '../../state/photos/status';
+import { StyleSheet, View } from 'react-native';
+import { faceCount } from '../../editing/wording';
+import { UNREADABLE } from '../../photo/files/failures';
+import {
+    hasSearchFailed,
+    hidesSomething,
+    isPrepared,
+    isUnreadable,
+    statusOf,
+} from '../../state/photos/photo';
 import { palette, shared } from '../../styles/theme';
 import plural from '../../utilities/plural';
 import AppText from '../AppText';
 import Icon from '../Icon';
+import IconButton from '../IconButton';
 import Touchable from '../Touchable';
-import usePicture from '../usePicture';
+import Thumbnail from './Thumbnail';
 
-const PIXELS = 240;
 const ICONS = { saved: 'check-circle', failed: 'alert-circle' };
 
-function detailsOf(photo) {
-    const { errorMessage, step, edit, downscaled } = photo;
-    if (errorMessage || step !== 'detected') {
-        return errorMessage;
+const SEARCH_FAILED = `${UNREADABLE}. The search for faces failed. Retry, or open it and save it from there.`;
+
+// What a row says beside its status, and in the lines below it.
+function wordsFor(photo, status) {
+    if (status === 'failed') {
+        const reason = hasSearchFailed(photo) ? SEARCH_FAILED : photo.errorMessage;
+        return { lines: [reason, photo.fileName].filter(Boolean) };
     }
-    return [
-        plural(edit.faces.length, 'face'),
-        isSavedBare(photo) && 'nothing hidden',
-        downscaled && 'reduced to 50 MP',
-    ]
-        .filter(Boolean)
-        .join(' · ');
+    if (!isPrepared(photo)) {
+        return { lines: [] };
+    }
+    return {
+        faces: plural(photo.edit.faces.length, 'face'),
+        lines: [
+            hidesSomething(photo) ? faceCount(photo.edit) : 'Nothing hidden',
+            photo.downscaled && 'Reduced to 50 MP',
+        ].filter(Boolean),
+    };
 }
 
-function QueueRow({ photo, number, isInView, onOpen }) {
-    const { uri } = usePicture(
-        photo,
-        PIXELS,
-        isInView && isPrepared(photo) && Boolean(photo.preview),
-    );
-    const status = capitalize(photo.status);
-    const details = detailsOf(photo);
+// One photo of the queue. While `isLocked`, a run is saving, and the row only shows how it goes.
+function QueueRow({ photo, number, isInView, isLocked, onOpen, onRetry, onRemove }) {
+    const status = statusOf(photo);
+    const hasFailed = status === 'failed';
+    const color = hasFailed ? palette.deepRaspberry : palette.charcoal;
+    const { faces, lines } = wordsFor(photo, status);
+    const name = [`Photo ${number}`, capitalize(status), faces, ...lines];
 
     return (
-        <Touchable
-            aria-label={[`Photo ${number}`, status, details].filter(Boolean).join(', ')}
-            onPress={() => onOpen(photo)}
-            style={[shared.card, shared.row, styles.row]}
-        >
-            <AppText variant="small" style={styles.number}>
-                {number}
-            </AppText>
-            <View style={[shared.centred, styles.thumb]}>
-                {uri && <Image source={{ uri }} style={StyleSheet.absoluteFill} />}
-                {!uri &&
-                    (photo.status === 'detecting' ? (
-                        <ActivityIndicator color={palette.raspberry} />
-                    ) : (
-                        <Icon name="image" color={palette.slate} />
-                    ))}
-            </View>
-            <View style={shared.fill}>
-                <AppText variant="bold" style={photo.status === 'failed' && styles.failed}>
-                    {status}
+        <View style={[shared.card, shared.row, styles.card, hasFailed && styles.failed]}>
+            <Touchable
+                aria-label={name.filter(Boolean).join(', ')}
+                onPress={() => !isLocked && !isUnreadable(photo) && onOpen(photo)}
+                style={[shared.fill, shared.row, styles.summary]}
+            >
+                <AppText variant="small" style={styles.number}>
+                    {number}
                 </AppText>
-                {details && <AppText variant="small">{details}</AppText>}
+                <Thumbnail photo={photo} isInView={isInView} />
+                <View style={shared.fill}>
+                    <View style={styles.status}>
+                        {ICONS[status] && <Icon name={ICONS[status]} size={16} color={color} />}
+                        <AppText variant="bold" style={{ color }}>
+                            {capitalize(status)}
+                        </AppText>
+                        {faces && <AppText variant="small">{faces}</AppText>}
+                    </View>
+                    {lines.map((line) => (
+                        <AppText key={line} variant="small">
+                            {line}
+                        </AppText>
+                    ))}
+                </View>
+            </Touchable>
+            <View>
+                {hasFailed && (
+                    <IconButton
+                        label={`Retry photo ${number}`}
+                        icon="refresh-cw"
+                        size={20}
+                        color={color}
+                        disabled={isLocked}
+                        onPress={() => onRetry(photo)}
+                    />
+                )}
+                <IconButton
+                    label={`Remove photo ${number}`}
+                    icon="x"
+                    size={20}
+                    color={palette.slate}
+                    disabled={isLocked}
+                    onPress={() => onRemove(photo)}
+                />
             </View>
-            <Icon
-                name={ICONS[photo.status] ?? 'chevron-right'}
-                size={22}
-                color={photo.status === 'failed' ? palette.deepRaspberry : palette.charcoal}
-            />
-        </Touchable>
+        </View>
     );
 }
 
 export default memo(QueueRow);
 
 const styles = StyleSheet.create({
-    row: { padding: 8, paddingRight: 12 },
+    card: { padding: 0, gap: 0 },
+    failed: { backgroundColor: palette.blush, borderColor: palette.deepRaspberry },
+    summary: { padding: 8, paddingRight: 0 },
     number: { minWidth: 18, marginRight: -4, textAlign: 'center' },
-    thumb: {
-        width: 72,
-        height: 72,
-        overflow: 'hidden',
-        borderRadius: 20,
-        backgroundColor: palette.offWhite,
-    },
-    failed: { color: palette.deepRaspberry },
+    status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
 });

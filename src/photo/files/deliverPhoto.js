@@ -24,12 +24,12 @@ export function savePhoto(photo, covers, options) {
     });
 }
 
-// Awaits `onOpen` just before the sheet opens, and resolves when it has closed.
+// Awaits `onOpen` just before the sheet opens, and resolves with { isCancelled } once it has closed.
 export async function sharePhoto(photo, covers, { onOpen, ...options }) {
     const file = await oneAtATime(exportPhoto, photo, covers, options).catch(
         failWith(SHARE_FAILED, NOT_DRAWN),
     );
-    await sharing
+    return sharing
         .share(file, onOpen)
         .catch(failWith(SHARE_FAILED, 'The share sheet did not open.'));
 }

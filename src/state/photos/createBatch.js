@@ -1,20 +1,30 @@
+import isEqual from 'lodash/isEqual';
 import { hideAllFaces } from '../../editing/edit';
+import editKey from '../../editing/editKey';
+import reportError from '../../utilities/reportError';
 import { messageOf } from '../../utilities/UserError';
-import { costOf } from './createSaver';
-import { isPrepared, SEARCH_FAILED } from './status';
+import { costOf, failSave, hasSearchFailed, isPrepared, isSaved, isUnreadable } from './photo';
+
+// Whether a run would save it. A photo whose search failed may hold faces that nobody has seen.
+export const awaitsSave = (photo) =>
+    !isUnreadable(photo) && !hasSearchFailed(photo) && !isSaved(photo);
 
 // The edits that a run would save. A photo that is still being searched is taken to hold a face.
-export function batchCosts(photos, style) {
-    return photos
-        .filter(
-            ({ status, step }) =>
-                status !== 'saved' && step !== 'unreadable' && step !== 'undetected',
-        )
-        .map(({ id, step, edit }) =>
-            step === 'detected'
-                ? costOf(hideAllFaces(edit, style))
-                : { editKey: `${id}:`, hidesSomething: true },
+export const batchCosts = (photos) =>
+    photos
+        .filter(awaitsSave)
+        .map((photo) =>
+            isPrepared(photo) ? costOf(photo) : { editKey: `${photo.id}:`, hidesSomething: true },
         );
+
+// Whether hiding every face in this style would undo a choice made in the Editor. While the search
+// goes on, that includes the style chosen for the faces that it has yet to find.
+export function hasOwnFaceChoices(photo, style) {
+    const { edit } = photo;
+    return (
+        editKey(hideAllFaces(edit, style)) !== editKey(edit) ||
+        (!isPrepared(photo) && !isEqual(edit.globalStyle, style))
+    );
 }
 
 // Owns `batch`: null, or the running or last run as { total, done, end }. `end` is null until the run
@@ -26,57 +36,48 @@ export default function createBatch(store, queue, saver) {
 
     const report = (changes) => store.set({ batch: { ...store.get().batch, ...changes } });
 
-    async function saveOne({ id, step, errorMessage }) {
-        // A photo whose search failed may hold faces that nobody has seen.
-        if (step !== 'detected') {
-            await queue.update(id, { errorMessage: errorMessage ?? SEARCH_FAILED });
-            return 'failed';
-        }
-        const { defaultStyle, stripMetadata } = store.get().settings;
-        queue.edit(id, (current) => hideAllFaces(current, defaultStyle));
-        if (queue.find(id).status === 'saved') {
-            return 'done';
-        }
+    async function saveOne({ id, edit }, faceStyle) {
         try {
-            return await saver.save(id, { stripMetadata });
+            return await saver.save(id, { edit: faceStyle ? hideAllFaces(edit, faceStyle) : edit });
         } catch (error) {
-            await queue.update(id, { errorMessage: messageOf(error, "Couldn't save this photo") });
+            reportError(error, 'saving a photo of a batch');
+            await queue.update(id, failSave, messageOf(error, "Couldn't save this photo"));
             return 'failed';
         }
     }
 
-    async function saveEach(ids, askToUpgrade) {
+    async function saveEach(ids, { faceStyle, withPaywall }) {
         const stopped = new Promise((resolve) => (interrupt = () => resolve('stopped')));
-        for (const id of ids) {
+        for (const [index, id] of ids.entries()) {
             const photo = await Promise.race([stopped, queue.until(id, isPrepared)]);
-            if (!photo || photo === 'stopped') {
+            if (photo === 'stopped') {
                 return 'stopped';
             }
-            let result = await saveOne(photo);
-            if (result === 'blocked' && (await askToUpgrade())) {
-                result = await saveOne(photo);
+            if (photo && awaitsSave(photo)) {
+                const count = ids
+                    .slice(index)
+                    .map(queue.find)
+                    .filter(Boolean)
+                    .filter(awaitsSave).length;
+                const outcome = await withPaywall(() => saveOne(photo, faceStyle), { count });
+                if (outcome === 'blocked' || outcome === 'denied') {
+                    return outcome;
+                }
             }
-            if (result === 'blocked' || result === 'denied') {
-                return result;
-            }
-            report({ done: store.get().batch.done + 1 });
+            report({ done: index + 1 });
         }
         return 'finished';
     }
 
     return {
-        // `askToUpgrade` is awaited when the free saves run out, and says whether to carry on.
-        async run(askToUpgrade) {
-            if (store.get().batch?.end === null) {
-                return;
+        // Saves these photos as they are, or with a `faceStyle` with every face hidden in that style.
+        // `withPaywall` is what useWithPaywall returns.
+        async run(ids, options) {
+            if (store.get().batch?.end !== null) {
+                store.set({ batch: { total: ids.length, done: 0, end: null } });
+                running = saveEach(ids, options).then((end) => report({ end }));
+                await running;
             }
-            const ids = queue
-                .all()
-                .filter((photo) => photo.status !== 'saved')
-                .map(({ id }) => id);
-            store.set({ batch: { total: ids.length, done: 0, end: null } });
-            running = saveEach(ids, askToUpgrade).then((end) => report({ end }));
-            await running;
         },
 
         // The photo that is being saved is finished first.

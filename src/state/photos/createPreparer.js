@@ -1,10 +1,22 @@
-import { withFaces } from '../../editing/edit';
 import detectFaces from '../../photo/detection/detectFaces';
-import { removePhotoFiles } from '../../photo/files/cleanUp';
 import { UNREADABLE } from '../../photo/files/failures';
 import { importPhoto } from '../../photo/files/importPhoto';
+import reportError from '../../utilities/reportError';
 import { messageOf } from '../../utilities/UserError';
-import { isWaiting, SEARCH_FAILED } from './status';
+import {
+    advanceSearch,
+    awaitSearch,
+    failImport,
+    failSearch,
+    finishImport,
+    finishSearch,
+    isImported,
+    isWaiting,
+    showPlaceholder,
+    startImport,
+    startSearch,
+    takeFoundFaces,
+} from './photo';
 
 // Imports the waiting photos and finds their faces, one photo at a time.
 export default function createPreparer(queue) {
@@ -12,32 +24,36 @@ export default function createPreparer(queue) {
     let isRunning = false;
     let isStopped = false;
 
-    async function load({ id }) {
+    async function makeCopies({ id }) {
         // Stored first, so that the next launch knows if this is what killed the app.
-        await queue.update(id, { step: 'importing' });
+        await queue.update(id, startImport);
         try {
-            const copies = await importPhoto(id, (firstLook) => queue.update(id, { firstLook }));
-            await queue.update(id, { ...copies, firstLook: undefined, step: 'imported' });
+            const copies = await importPhoto(id, (name) => queue.show(id, showPlaceholder, name));
+            await queue.update(id, finishImport, copies);
         } catch (error) {
-            await queue.update(id, {
-                step: 'unreadable',
-                errorMessage: messageOf(error, UNREADABLE),
-            });
-        }
-        if (!queue.find(id)?.preview) {
-            await removePhotoFiles(id).catch(() => {});
+            reportError(error, 'importing a photo');
+            await queue.update(id, failImport, messageOf(error, UNREADABLE));
         }
     }
 
     async function search(photo) {
         const { id } = photo;
-        queue.update(id, { step: 'detecting', errorMessage: null });
-        const found = await detectFaces(photo).catch(() => null);
-        const edit = queue.find(id)?.edit;
-        if (found && edit) {
-            await queue.update(id, { step: 'detected', edit: withFaces(edit, found) });
-        } else {
-            await queue.update(id, { step: 'undetected', errorMessage: SEARCH_FAILED });
+        let shownFaces = null;
+
+        function showProgress({ share, faces }) {
+            if (faces !== shownFaces) {
+                shownFaces = faces;
+                queue.show(id, takeFoundFaces, faces);
+            }
+            queue.show(id, advanceSearch, share);
+        }
+
+        queue.show(id, startSearch);
+        try {
+            await queue.update(id, finishSearch, await detectFaces(photo, showProgress));
+        } catch (error) {
+            reportError(error, 'searching for faces');
+            await queue.update(id, failSearch);
         }
     }
 
@@ -48,7 +64,7 @@ export default function createPreparer(queue) {
         if (!isRunning) {
             isRunning = true;
             for (let photo = next(); photo && !isStopped; photo = next()) {
-                await (photo.step === 'picked' ? load(photo) : search(photo));
+                await (isImported(photo) ? search(photo) : makeCopies(photo));
             }
             isRunning = false;
         }
@@ -61,8 +77,9 @@ export default function createPreparer(queue) {
         // The photo on screen goes first.
         favour: (id) => (openId = id),
 
+        // Runs a search that failed again.
         retry(id) {
-            queue.update(id, { step: 'imported', errorMessage: null });
+            queue.update(id, awaitSearch);
             run();
         },
     };

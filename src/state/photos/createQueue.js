@@ -1,53 +1,76 @@
-import storage from '../../api/storage';
-import { removePhotoFiles } from '../../photo/files/cleanUp';
-import { keyOf, readPhotos } from './records';
-import { statusOf } from './status';
+import sortBy from 'lodash/sortBy';
+import { removePhotoFiles, sweepAtLaunch } from '../../photo/files/cleanUp';
+import plural from '../../utilities/plural';
+import reportError from '../../utilities/reportError';
+import createRecords from './createRecords';
+import { isSaved, isUnreadable, setEdit } from './photo';
+
+const idsOf = (photos) => photos.map((photo) => photo.id);
+
+export const photoById = (id) => (state) => state.photos.find((photo) => photo.id === id);
 
 // Owns `photos`: every photo that the app holds, each kept in step with its stored record.
 export default function createQueue(store, notices, plan) {
     store.set({ photos: [] });
+    const records = createRecords();
 
     const all = () => store.get().photos;
-    const find = (id) => all().find((photo) => photo.id === id);
+    const find = (id) => photoById(id)(store.get());
 
-    // Does nothing for a photo that has left the queue, so a late result lands nowhere.
-    async function update(id, changes) {
-        if (find(id)) {
-            const changed = { ...find(id), ...changes };
-            const photo = { ...changed, status: statusOf(changed) };
-            store.set({ photos: all().map((each) => (each.id === id ? photo : each)) });
-            await notices.persist(keyOf(id), photo);
+    // Applies one of photo.js's changes in memory only, and says whether it changed anything. It does
+    // nothing for a photo that has left the queue, so a late result lands nowhere.
+    function show(id, change, ...details) {
+        const before = find(id);
+        const after = before && change(before, ...details);
+        if (after !== before) {
+            store.set({ photos: all().map((photo) => (photo === before ? after : photo)) });
+        }
+        return after !== before;
+    }
+
+    // The same, and stores the result.
+    async function update(id, change, ...details) {
+        if (show(id, change, ...details)) {
+            await notices.persist(records, find(id));
         }
     }
 
     // Whatever cannot be deleted now is swept at the next launch.
-    async function remove(isLeaving) {
-        const leaving = all().filter(isLeaving);
-        if (leaving.length) {
-            store.set({ photos: all().filter((photo) => !leaving.includes(photo)) });
-            await Promise.allSettled(
-                leaving.flatMap(({ id }) => [
-                    storage.remove(keyOf(id)),
-                    removePhotoFiles(id),
-                    plan.forget(id),
-                ]),
-            );
+    async function remove(ids) {
+        if (ids.length) {
+            store.set({ photos: all().filter((photo) => !ids.includes(photo.id)) });
+            const removals = ids.flatMap((id) => [
+                records.remove(id),
+                removePhotoFiles(id),
+                plan.forget(id),
+            ]);
+            await Promise.all(removals).catch((error) => reportError(error, 'removing a photo'));
         }
     }
 
     return {
         all,
         find,
+        show,
         update,
         remove,
 
+        // Nothing is swept unless the queue is known, or a failed read would delete every photo.
         async load() {
-            store.set({ photos: await readPhotos() });
+            const { photos, newerIds } = await records.readAll();
+            store.set({ photos });
+            if (newerIds.length) {
+                notices.toast(
+                    `Update Face Blur to open ${plural(newerIds.length, 'unfinished photo')}`,
+                );
+            }
+            await records.sweep([...idsOf(photos.filter(isUnreadable)), ...newerIds]);
+            await sweepAtLaunch([...idsOf(photos), ...newerIds]);
         },
 
-        async add(photos) {
-            store.set({ photos: [...all(), ...photos] });
-            await Promise.all(photos.map((photo) => notices.persist(keyOf(photo.id), photo)));
+        async add(photo) {
+            store.set({ photos: sortBy([...all(), photo], 'position') });
+            await notices.persist(records, photo);
         },
 
         // Resolves with the photo once `isMet(photo)` holds, or with nothing once it has left.
@@ -63,20 +86,17 @@ export default function createQueue(store, notices, plan) {
                 check();
             }),
 
-        // Replaces a photo's edit with `change(edit)`. Editing a photo that failed takes it up again.
+        // Replaces a photo's edit with `change(edit)`, and returns that.
         edit(id, change) {
-            const { edit } = find(id);
-            const next = change(edit);
-            if (next !== edit) {
-                update(id, { edit: next, errorMessage: null });
-            }
-            return next;
+            update(id, (photo) => setEdit(photo, change(photo.edit)));
+            return find(id)?.edit;
         },
 
-        // For the return to Home: saved photos leave, unless they are part of an unfinished batch.
-        tidy() {
-            const isBatchOpen = all().some((photo) => !photo.isSingle && photo.status !== 'saved');
-            return remove((photo) => photo.status === 'saved' && (photo.isSingle || !isBatchOpen));
+        // For Home: saved photos leave, unless they are part of an unfinished batch.
+        removeFinished() {
+            const isBatchOpen = all().some((photo) => !photo.isSingle && !isSaved(photo));
+            const isFinished = (photo) => isSaved(photo) && (photo.isSingle || !isBatchOpen);
+            return remove(idsOf(all().filter(isFinished)));
         },
     };
 }

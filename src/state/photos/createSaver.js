@@ -1,51 +1,58 @@
 import library from '../../api/library';
 import { coversOf } from '../../editing/covers';
-import editKey from '../../editing/editKey';
 import { savePhoto, sharePhoto } from '../../photo/files/deliverPhoto';
+import { costOf, finishSave, stripsMetadata } from './photo';
 
-class AccessDenied extends Error {}
-
-// What the quota needs to know of an edit.
-export function costOf(edit) {
-    return { editKey: editKey(edit), hidesSomething: coversOf(edit).length > 0 };
+// Ends a delivery that the user turned down. It is thrown because whatever throws costs nothing.
+class Declined extends Error {
+    constructor(outcome) {
+        super(`The delivery was ${outcome}`);
+        this.outcome = outcome;
+    }
 }
 
 // The way out of the app for every photo. Both methods resolve with 'done', 'blocked' (the free saves
-// are used up) or 'denied' (no access to Photos), and reject when the export fails.
-export default function createSaver(queue, plan) {
-    async function deliver(id, send) {
-        const photo = queue.find(id);
-        const cost = costOf(photo.edit);
+// are used up), 'denied' (no access to Photos) or 'cancelled', and reject when the export fails.
+export default function createSaver(store, queue, plan) {
+    async function deliver(photo, send) {
         try {
-            const isAllowed = await plan.spend(cost, (charge) =>
-                send(photo, coversOf(photo.edit), charge),
-            );
-            return isAllowed ? 'done' : 'blocked';
+            return (await plan.spend(costOf(photo), send)) ? 'done' : 'blocked';
         } catch (error) {
-            if (error instanceof AccessDenied) {
-                return 'denied';
+            if (error instanceof Declined) {
+                return error.outcome;
             }
             throw error;
         }
     }
 
     return {
+        // With an `edit`, that is saved in place of the photo's own, and replaces it on success.
         // `onStart` is called after any permission prompt, which a spinner must not stand in front of.
-        save: (id, { stripMetadata, onStart }) =>
-            deliver(id, async (photo, covers) => {
+        save(id, { edit = queue.find(id).edit, onStart }) {
+            const photo = { ...queue.find(id), edit };
+            return deliver(photo, async () => {
                 if (!(await library.requestAccess())) {
-                    throw new AccessDenied();
+                    throw new Declined('denied');
                 }
                 onStart?.();
-                await savePhoto(photo, covers, { stripMetadata });
-                await queue.update(id, { savedKey: editKey(photo.edit), errorMessage: null });
-            }),
+                const stripMetadata = stripsMetadata(photo, store.get().settings);
+                await savePhoto(photo, coversOf(edit), { stripMetadata });
+                await queue.update(id, finishSave, { edit, stripMetadata });
+            });
+        },
 
-        // A cancelled sheet looks like a used one, so a shared photo still counts as unsaved.
-        share: (id, { stripMetadata, onStart }) =>
-            deliver(id, async (photo, covers, charge) => {
+        // A phone cannot tell a cancelled sheet from a used one, so a shared photo stays unsaved.
+        share(id, { onStart }) {
+            const photo = queue.find(id);
+            return deliver(photo, async (charge) => {
                 onStart();
-                await sharePhoto(photo, covers, { stripMetadata, onOpen: charge });
-            }),
+                const stripMetadata = stripsMetadata(photo, store.get().settings);
+                const options = { stripMetadata, onOpen: charge };
+                const { isCancelled } = await sharePhoto(photo, coversOf(photo.edit), options);
+                if (isCancelled) {
+                    throw new Declined('cancelled');
+                }
+            });
+        },
     };
 }

@@ -1,8 +1,10 @@
 // The files' part of the main job, through the real screens.
+import { readFileSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import images from '../../../src/api/images';
+import oneAtATime from '../../../src/photo/files/oneAtATime';
 import { card, decode, detailIn, differenceIn, sample, sampleAt } from '../../support/photos';
 import { leaksIn, readTags, withCameraTags } from '../../support/tags';
 import { mlKit } from '../doubles/faceDetection';
@@ -20,15 +22,11 @@ import {
     save,
     until,
 } from '../driver';
+import { rowOf, rowsBecome, storedPhotos } from '../screens/steps';
 
 const FACE = { x: 0.3, y: 0.3, w: 0.4, h: 0.4 };
 
 const jpeg = () => card(320, 240).jpeg().toBuffer();
-
-async function storedPhoto() {
-    const key = (await AsyncStorage.getAllKeys()).find((each) => each.startsWith('photo:'));
-    return JSON.parse(await AsyncStorage.getItem(key)).data;
-}
 
 beforeEach(launch);
 
@@ -38,7 +36,7 @@ test('acceptance 5: a 4000×3000 photo is saved at 4000×3000, faces obscured', 
     const [source, saved] = [await decode(file), await decode(await save())];
 
     expect(saved).toMatchObject({ format: 'jpeg', width: 4000, height: 3000 });
-    const { faces } = (await storedPhoto()).edit;
+    const { faces } = (await storedPhotos())[0].edit;
     expect(faces).toHaveLength(3);
     for (const { x, y, w, h } of faces.map((face) => face.bounds)) {
         const middle = { x: x + w / 4, y: y + h / 4, w: w / 2, h: h / 2 };
@@ -96,25 +94,53 @@ test('a save onto a full disk says so, costs nothing and keeps the edit', async 
     expect(differenceIn(saved, source, middle)).toBeGreaterThan(10);
 });
 
-test('a photo that killed the app in mid-import is marked failed, and not opened again', async () => {
-    let end;
-    const opening = jest
-        .spyOn(images, 'open')
-        .mockImplementation(() => new Promise((_, reject) => (end = reject)));
-    await pick(await jpeg());
-    await until(() => expect(opening).toHaveBeenCalled());
+describe('killed while it imports the first of two photos', () => {
+    // Runs `start`, kills the app once it is decoding a photo, and leaves it closed.
+    async function killDuringImport(start) {
+        const { open: openImage } = images;
+        let carryOn;
+        const opening = jest.spyOn(images, 'open').mockImplementation(async (...values) => {
+            await new Promise((resolve) => (carryOn = resolve));
+            return openImage(...values);
+        });
+        await start();
+        await until(() => expect(opening).toHaveBeenCalled());
+        const records = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+        const files = device.files().map((name) => [name, readFileSync(device.pathOf(name))]);
 
-    // A real kill takes the import's lock with it. Here it ends, and the record is put back.
-    const records = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-    screen.unmount();
-    end(new Error('Killed'));
-    await pause(200);
-    await AsyncStorage.multiSet(records);
+        // A real kill takes the import with it. Here it runs to its end, which is then wiped out.
+        screen.unmount();
+        opening.mockRestore();
+        carryOn();
+        await oneAtATime(() => {});
+        await pause();
+        await AsyncStorage.multiSet(records);
+        device.files().forEach(device.purge);
+        files.forEach(([name, bytes]) => writeFileSync(device.pathOf(name), bytes));
+    }
 
-    await launch();
-    await press(/^Resume/);
-    await findText(/The app closed while opening it/);
-    await relaunch();
-    expect(opening).toHaveBeenCalledTimes(1);
-    opening.mockRestore();
+    beforeEach(async () => {
+        mlKit.answer([FACE]);
+        const photo = await jpeg();
+        await killDuringImport(() => pick(photo, photo));
+    });
+
+    test('the app carries on at the next launch', async () => {
+        await launch();
+        await press(/^Resume/);
+        await press('Blur all faces & save all');
+        await findText('2 of 2 photos saved.');
+        expect(await decode(device.saved[0].bytes)).toMatchObject({ width: 320, height: 240 });
+    });
+
+    test('a second death fails that photo for good, and no other', async () => {
+        await killDuringImport(launch);
+        await launch();
+        await relaunch();
+        await press(/^Resume/);
+        await rowsBecome([
+            expect.stringMatching(/^Photo 1, Failed, .*The app closed while opening it/),
+            rowOf(2, 'Ready'),
+        ]);
+    });
 });

@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { range, times } from 'lodash';
 import BillingService from '../../../src/api/BillingService';
 import * as drawing from '../../../src/photo/drawing/drawCovers';
-import { keyOf } from '../../../src/state/photos/records';
 import { decode } from '../../support/photos';
 import { mlKit } from '../doubles/faceDetection';
 import { device } from '../doubles/files';
@@ -23,6 +22,7 @@ import {
     faceNames,
     LEFT,
     RIGHT,
+    rowOf,
     rows,
     rowsBecome,
     statesIn,
@@ -53,7 +53,7 @@ test('acceptance 10: a subscriber saves 5 photos at once, with their faces obscu
     await pickWidths(widthsOf(5));
     await press('Blur all faces & save all');
     await findText('5 of 5 photos saved.');
-    expect(rows()).toEqual(range(1, 6).map((number) => `Photo ${number}, Saved, 1 face`));
+    expect(rows()).toEqual(range(1, 6).map((number) => rowOf(number, 'Saved')));
     await expectSavedAndCovered(widthsOf(5));
 });
 
@@ -103,16 +103,16 @@ test("switching photo during the search keeps each photo's own faces", async () 
 test('one damaged record fails alone', async () => {
     const widths = widthsOf(3);
     await pickWidths(widths);
-    await rowsBecome(range(1, 4).map((number) => `Photo ${number}, Ready, 1 face`));
-    const key = keyOf((await storedPhotos())[0].id);
+    await rowsBecome(range(1, 4).map((number) => rowOf(number, 'Ready')));
+    const key = `photo:${(await storedPhotos())[0].id}`;
     await AsyncStorage.setItem(key, (await AsyncStorage.getItem(key)).slice(0, 100));
 
     await relaunch();
     await press(/^Resume/);
     await rowsBecome([
         expect.stringMatching(/^Photo 1, Failed, .*damaged/),
-        'Photo 2, Ready, 1 face',
-        'Photo 3, Ready, 1 face',
+        rowOf(2, 'Ready'),
+        rowOf(3, 'Ready'),
     ]);
     await press('Blur all faces & save all');
     await findText('2 of 3 photos saved. 1 failed.');
@@ -133,7 +133,7 @@ describe('with a region added to the first of two photos', () => {
 
     test('Keep in queue saves nothing, and the batch then saves the region', async () => {
         await press('Keep in queue');
-        await rowsBecome(['Photo 1, Edited, 1 face', 'Photo 2, Ready, 1 face']);
+        await rowsBecome([rowOf(1, 'Edited'), rowOf(2, 'Ready')]);
         expect(device.saved).toEqual([]);
         await press('Blur all faces & save all');
         await findText('2 of 2 photos saved.');
@@ -155,7 +155,7 @@ describe('with a region added to the first of two photos', () => {
 
     test('Clear asks first, even after its save has failed', async () => {
         await press('Keep in queue');
-        await rowsBecome(['Photo 1, Edited, 1 face', 'Photo 2, Ready, 1 face']);
+        await rowsBecome([rowOf(1, 'Edited'), rowOf(2, 'Ready')]);
         device.libraryError = new Error('Refused');
         await press('Blur all faces & save all');
         await findText('0 of 2 photos saved. 2 failed.');

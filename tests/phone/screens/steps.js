@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import sharp from 'sharp';
-import { readPhotos } from '../../../src/state/photos/records';
+import createRecords from '../../../src/state/photos/createRecords';
 import { decode, differenceIn } from '../../support/photos';
 import { faces, pause, until } from '../driver';
 
@@ -36,11 +36,14 @@ export async function statesIn(bytes, boxes) {
     });
 }
 
-export const storedPhotos = readPhotos;
+export const storedPhotos = async () => (await createRecords().readAll()).photos;
 
 export const nameOf = ({ props }) => props.accessibilityLabel ?? props['aria-label'];
 
 export const rows = () => screen.queryAllByRole('button', { name: /^Photo \d/ }).map(nameOf);
+
+// The name of the row of a photo with one face, which is hidden.
+export const rowOf = (number, status) => `Photo ${number}, ${status}, 1 face, 1 hidden · 0 visible`;
 
 export const rowsBecome = (names) => until(() => expect(rows()).toEqual(names));
 
