@@ -1,4 +1,7 @@
-// Input other than touch. On a phone that is the screen reader; a browser adds keys and the wheel.
+import { BackHandler } from 'react-native';
+
+// Input other than touch. On a phone that is the screen reader and Android's Back button. A browser
+// has keys and the wheel.
 export default {
     // Props that let a view be operated without touching it. `actions` is { label: handler }.
     operable(onActivate, actions = {}) {
@@ -26,4 +29,13 @@ export default {
     claimTouches: () => () => {},
     onKey: () => () => {},
     onWheel: () => () => {},
+
+    // While this listens, Back does not leave the screen.
+    onBack(listener) {
+        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+            listener();
+            return true;
+        });
+        return () => subscription.remove();
+    },
 };

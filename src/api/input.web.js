@@ -44,6 +44,8 @@ export default {
 
     onKey: (getHandlers) => listen(window, 'keydown', (event) => answer(event, getHandlers())),
 
+    onBack: () => () => {},
+
     claimTouches: (view) =>
         over(
             // Chromium takes a fast drag for a fling, even where nothing scrolls, and spends the next

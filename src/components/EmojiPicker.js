@@ -1,18 +1,34 @@
 import { Picker } from '@react-native-picker/picker';
 import capitalize from 'lodash/capitalize';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import EMOJI from '../../assets/emoji/emoji.json';
 import { fonts, palette, shared, TOUCH_TARGET } from '../styles/theme';
+import Touchable from './Touchable';
 
-// The system's picker, beside the bundled picture that will really be drawn.
+const CHOICES = Object.entries(EMOJI).map(([emoji, { name, png }]) => ({
+    emoji,
+    name: capitalize(name),
+    picture: { uri: `data:image/png;base64,${png}` },
+}));
+
+// The bundled pictures that will really be drawn, beside the system's picker of their names.
 export default function EmojiPicker({ value, onChange }) {
     return (
         <View style={[shared.row, styles.row]}>
-            <Image
-                aria-hidden
-                source={{ uri: `data:image/png;base64,${EMOJI[value].png}` }}
-                style={styles.sample}
-            />
+            <ScrollView horizontal role="radiogroup" aria-label="Pictures" style={shared.fill}>
+                {CHOICES.map(({ emoji, name, picture }) => (
+                    <Touchable
+                        key={emoji}
+                        role="radio"
+                        aria-label={name}
+                        aria-checked={emoji === value}
+                        onPress={() => onChange(emoji)}
+                        style={[shared.centred, styles.choice, emoji === value && styles.chosen]}
+                    >
+                        <Image aria-hidden source={picture} style={styles.picture} />
+                    </Touchable>
+                ))}
+            </ScrollView>
             <Picker
                 accessibilityLabel="Emoji"
                 selectedValue={value}
@@ -21,8 +37,8 @@ export default function EmojiPicker({ value, onChange }) {
                 style={styles.picker}
                 itemStyle={styles.wheel}
             >
-                {Object.entries(EMOJI).map(([emoji, { name }]) => (
-                    <Picker.Item key={emoji} value={emoji} label={capitalize(name)} />
+                {CHOICES.map(({ emoji, name }) => (
+                    <Picker.Item key={emoji} value={emoji} label={name} />
                 ))}
             </Picker>
         </View>
@@ -30,19 +46,20 @@ export default function EmojiPicker({ value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-    row: { marginTop: 8, paddingLeft: 6 },
-    sample: { width: 36, height: 36 },
+    row: { minHeight: 66, gap: 6 },
+    choice: { borderWidth: 2, borderColor: palette.white, borderRadius: 10 },
+    chosen: { borderColor: palette.raspberry, backgroundColor: palette.blush },
+    picture: { width: 34, height: 34 },
     picker: {
-        flex: 1,
-        minWidth: 0,
+        width: 112,
         minHeight: TOUCH_TARGET,
-        paddingHorizontal: 10,
+        paddingHorizontal: 6,
         borderWidth: 0,
         borderRadius: 10,
         backgroundColor: palette.offWhite,
         color: palette.charcoal,
         fontFamily: fonts.regular,
-        fontSize: 16,
+        fontSize: 13,
     },
-    wheel: { height: 96, color: palette.charcoal, fontSize: 18 },
+    wheel: { height: 66, color: palette.charcoal, fontSize: 13 },
 });

@@ -10,7 +10,8 @@ import StepSlider from './StepSlider';
 const ICONS = { blur: 'droplet', pixelate: 'grid', bar: 'minus-square', emoji: 'smile' };
 
 // The four styles and what each can be tuned by. `onPreview` follows the slider while it is dragged.
-export default function StylePicker({ style, onPreview, onChange }) {
+// `warns` says that the subject may stay recognisable.
+export default function StylePicker({ style, warns = isWeak(style), onPreview, onChange }) {
     return (
         <View>
             <View role="radiogroup" aria-label="Kind of cover" style={styles.kinds}>
@@ -44,7 +45,7 @@ export default function StylePicker({ style, onPreview, onChange }) {
                         />
                     </View>
                 )}
-                {isWeak(style) && (
+                {warns && hasIntensity(style) && (
                     <AppText
                         role="alert"
                         variant="bold"

@@ -3,8 +3,6 @@ import { newFace, unusedFaceIds } from './foundFaces';
 import { record } from './history';
 import { describeStyle } from './styles';
 
-export { withFaces } from './foundFaces';
-
 // An edit is one photo's faces and manual regions, with their styles and undo steps.
 // Every operation here returns a new edit, and is one undo step.
 //
@@ -46,12 +44,6 @@ const without = (items, id) => items.filter((item) => item.id !== id);
 export function toggleFace(edit, id) {
     const enabled = !findTarget(edit, id).enabled;
     return record(edit, 'toggleFace', { faces: changeOne(edit.faces, id, { enabled }) });
-}
-
-// An earlier edit of the same photo, with the faces that the search has found since.
-export function withFacesOf(edit, later) {
-    const faces = changeAll(later.faces, { enabled: true, styleOverride: null });
-    return edit.faces.length ? edit : { ...edit, faces };
 }
 
 export function setAllFaces(edit, enabled) {

@@ -1,5 +1,5 @@
 'worklet';
-import { centreOf, clamp, distance, midpoint } from './geometry';
+import { centreOf, clamp, distance, distanceToRect, midpoint, rectOf } from './geometry';
 
 // A view is { scale, x, y }: a source pixel p is on screen at p × scale + (x, y), in points.
 // A stage is { width, height, photo }: the room on screen, and the photo's size.
@@ -7,6 +7,11 @@ import { centreOf, clamp, distance, midpoint } from './geometry';
 // At the closest, a source pixel is this many points wide, and at least this many times its fit.
 const CLOSEST_SCALE = 6;
 const LEAST_ZOOM_RANGE = 10;
+
+// A photo that is more than this many times as long as it is wide is too thin to read when whole.
+const LONG_RATIO = 3;
+
+const DOUBLE_TAP_ZOOM = 2.5;
 
 export function toPhoto(point, view) {
     return { x: (point.x - view.x) / view.scale, y: (point.y - view.y) / view.scale };
@@ -35,13 +40,31 @@ export function isZoomed(view, stage) {
     return view.scale > fitView(stage).scale * 1.001;
 }
 
+export function closestScale(stage) {
+    return Math.max(CLOSEST_SCALE, fitView(stage).scale * LEAST_ZOOM_RANGE);
+}
+
+export function isLong({ width, height }) {
+    return Math.max(width / height, height / width) > LONG_RATIO;
+}
+
+// The whole photo, or the start of a long one with its short side filling the stage.
+export function openingView(stage) {
+    const { width, height, photo } = stage;
+    const scale = Math.max(width / photo.width, height / photo.height);
+    return isLong(photo) && scale <= closestScale(stage) ? { scale, x: 0, y: 0 } : fitView(stage);
+}
+
 // The view nearest to showing the source point `anchor` at the screen point `at`. The photo always
-// reaches the stage's centre, and settles into its fit as the zoom nears 1.
+// reaches the stage's centre, and settles into its fit as the zoom nears 1. Along a side that it
+// fills exactly it stays put, so a long photo scrolls straight.
 export function viewWith(anchor, at, wantedScale, stage) {
     const fit = fitView(stage);
-    const closest = Math.max(CLOSEST_SCALE, fit.scale * LEAST_ZOOM_RANGE);
-    const scale = clamp(wantedScale, fit.scale, closest);
+    const scale = clamp(wantedScale, fit.scale, closestScale(stage));
     const place = (wanted, side, room) => {
+        if (Math.abs(side * scale - room) < 1e-6) {
+            return 0;
+        }
         const reach = (side * fit.scale * Math.max(0, 2 - scale / fit.scale)) / 2;
         return clamp(wanted, room / 2 + reach - side * scale, room / 2 - reach);
     };
@@ -71,6 +94,21 @@ export function stageCentre(stage) {
 export function focusView(bounds, stage) {
     const scale = 0.4 * Math.min(stage.width / bounds.w, stage.height / bounds.h);
     return viewWith(centreOf(bounds), stageCentre(stage), Math.min(scale, CLOSEST_SCALE), stage);
+}
+
+// Pans to the first of these places, unless one of them is in view already.
+export function revealView(view, places, stage) {
+    const centres = places.map(centreOf);
+    const isOutside = (centre) => distanceToRect(toScreen(centre, view), rectOf(stage)) > 0;
+    return centres.length && centres.every(isOutside)
+        ? viewWith(centres[0], stageCentre(stage), view.scale, stage)
+        : view;
+}
+
+// A double tap zooms in about its point, and from close up goes back out.
+export function doubleTapView(view, at, stage) {
+    const zoom = view.scale / openingView(stage).scale;
+    return moveView(view, at, at, zoom > 2 ? 1 / zoom : DOUBLE_TAP_ZOOM, stage);
 }
 
 // Keeps the same subject in the middle when the stage changes size.

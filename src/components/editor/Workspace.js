@@ -1,107 +1,103 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isZoomed } from '../../editing/viewport';
-import { useApp } from '../../state/AppContext';
-import { isPrepared } from '../../state/photos/status';
+import { faceCount } from '../../editing/wording';
+import { useActions } from '../../state/AppContext';
+import { hasSearchFailed, isPrepared } from '../../state/photos/photo';
 import { palette } from '../../styles/theme';
 import { messageOf } from '../../utilities/UserError';
 import Banner from '../Banner';
-import IconButton from '../IconButton';
 import Page from '../Page';
-import BrushPanel from './BrushPanel';
-import FacesPanel from './FacesPanel';
-import FirstLook from './FirstLook';
-import Stage from './Stage';
-import StageOverlay from './StageOverlay';
-import StyleSheetPanel from './StyleSheetPanel';
-import Toolbar from './Toolbar';
-import useCamera from './useCamera';
-import useEditor from './useEditor';
-import useEditorKeys from './useEditorKeys';
-import useLeaveGuard from './useLeaveGuard';
-import useSearchNotices from './useSearchNotices';
-import useSource from './useSource';
+import useSource from '../useSource';
+import HeaderButtons from './HeaderButtons';
+import useCamera from './hooks/useCamera';
+import useEditor from './hooks/useEditor';
+import useEditorKeys from './hooks/useEditorKeys';
+import useSearchNotices from './hooks/useSearchNotices';
+import BrushPanel from './panels/BrushPanel';
+import CheckPanel from './panels/CheckPanel';
+import FacesPanel from './panels/FacesPanel';
+import StyleSheetPanel from './panels/StyleSheetPanel';
+import Toolbar from './panels/Toolbar';
+import Placeholder from './stage/Placeholder';
+import Stage from './stage/Stage';
+import StageOverlay from './stage/StageOverlay';
 
 const NOT_DRAWN = "Couldn't draw this photo. Go back and open it again.";
 
+const PANELS = { faces: FacesPanel, addFaces: FacesPanel, check: CheckPanel, brush: BrushPanel };
+
 // The Editor for one photo: header, zoomable photo, panel and toolbar.
-export default function Workspace({ photo, fromQueue, onDone }) {
+export default function Workspace({ photo, onDone }) {
     const navigation = useNavigation();
-    const { preparer } = useApp().actions;
+    const { preparer } = useActions();
     const { source, error: loadError } = useSource(photo);
     const [drawError, setDrawError] = useState(null);
+    const [showsOriginal, showOriginal] = useState(false);
     const camera = useCamera(photo);
     const editor = useEditor(photo, camera);
+    const { dispatch } = editor;
 
     useEditorKeys(editor, camera);
-    useLeaveGuard(photo, fromQueue, onDone);
-    useSearchNotices(photo);
+    useSearchNotices(photo, dispatch);
+
+    // Export can come back with an action for the Editor, such as going to a face.
+    const { request } = useRoute().params;
     useEffect(() => {
-        preparer.favour(photo.id);
-    }, [preparer, photo.id]);
+        if (request) {
+            dispatch(request);
+        }
+    }, [request, dispatch]);
 
     const error = loadError ?? drawError;
-    const isShown = Boolean(source && camera.stage && !error);
+    const isReady = Boolean(source && camera.stage && !error);
     const isSearching = !isPrepared(photo);
-
-    let panel = (
-        <FacesPanel editor={editor} camera={camera} source={source} isSearching={isSearching} />
-    );
-    if (editor.isStyling) {
-        panel = <StyleSheetPanel editor={editor} />;
-    } else if (editor.mode === 'brush') {
-        panel = <BrushPanel editor={editor} />;
-    }
+    const ModePanel = PANELS[editor.mode];
 
     return (
         <Page
             title="Editor"
+            subtitle={faceCount(editor.edit)}
             onBack={navigation.goBack}
-            action={
-                isShown &&
-                isZoomed(camera.view, camera.stage) && (
-                    <IconButton
-                        label="Fit to screen"
-                        icon="minimize"
-                        color={palette.white}
-                        onPress={camera.fit}
-                    />
-                )
-            }
+            action={isReady && <HeaderButtons camera={camera} onShowOriginal={showOriginal} />}
             footer={
                 <Toolbar
                     editor={editor}
-                    history={photo.edit}
-                    isReady={isShown}
-                    canFinish={isShown && !isSearching}
+                    isReady={isReady}
+                    canFinish={isReady && !isSearching}
                     onDone={onDone}
                 />
             }
         >
             <View style={styles.stage}>
-                {!isShown && !error && <FirstLook photo={photo} />}
+                {!isReady && !error && <Placeholder photo={photo} />}
                 {photo.preview && (
                     <View
                         testID="stage-room"
                         style={StyleSheet.absoluteFill}
                         onLayout={camera.onLayout}
                     >
-                        {isShown && (
+                        {isReady && (
                             <Stage
                                 photo={photo}
                                 source={source}
                                 camera={camera}
                                 editor={editor}
+                                showsOriginal={showsOriginal}
                                 onError={setDrawError}
                             />
                         )}
                     </View>
                 )}
-                <StageOverlay photo={photo} editor={editor} camera={camera} />
+                <StageOverlay
+                    photo={photo}
+                    editor={editor}
+                    camera={camera}
+                    showsOriginal={showsOriginal}
+                />
             </View>
             {error && <Banner message={messageOf(error, NOT_DRAWN)} />}
-            {photo.step === 'undetected' && (
+            {hasSearchFailed(photo) && (
                 <Banner
                     message="The search for faces failed."
                     actionLabel="Retry"
@@ -109,7 +105,11 @@ export default function Workspace({ photo, fromQueue, onDone }) {
                 />
             )}
             {photo.downscaled && <Banner tone="info" message="This photo was reduced to 50 MP." />}
-            {panel}
+            {editor.isStyling ? (
+                <StyleSheetPanel editor={editor} size={camera.stage.photo} />
+            ) : (
+                <ModePanel {...{ editor, camera, source, isReady, isSearching }} />
+            )}
         </Page>
     );
 }

@@ -1,36 +1,28 @@
-import { StyleSheet, View } from 'react-native';
-import { coversOf, facesStillCovered } from '../../editing/covers';
-import { isWeak } from '../../editing/styles';
-import { stillCoveredNote, WEAK_STYLE } from '../../editing/wording';
+import { coversOf } from '../../editing/covers';
+import { hasWeakCover } from '../../editing/weakCovers';
+import { WEAK_STYLE } from '../../editing/wording';
 import { hasSearchFailed, savedUnwantedMetadata } from '../../state/photos/photo';
-import { shared } from '../../styles/theme';
 import plural from '../../utilities/plural';
 import AppText from '../AppText';
 import Banner from '../Banner';
-import EditSummary from '../EditSummary';
+import EditSummary from './EditSummary';
 
 // What the file will hold, and anything about it that might surprise.
 export default function ExportDetails({ photo }) {
     const { edit, mimeType, width, height } = photo;
     const covers = coversOf(edit);
-    const stillCovered = facesStillCovered(edit.faces, covers);
 
     return (
         <>
             {savedUnwantedMetadata(photo) && (
                 <Banner message="Your earlier copy still has its metadata. Make a new one, and delete that one." />
             )}
-            <View style={shared.row}>
-                <EditSummary edit={edit} />
-                <View style={styles.file}>
-                    <AppText variant="bold" style={styles.format}>
-                        {mimeType === 'image/png' ? 'PNG' : 'JPEG'}
-                    </AppText>
-                    <AppText variant="small" style={styles.size}>
-                        {width} × {height}
-                    </AppText>
-                </View>
-            </View>
+            <EditSummary photo={photo}>
+                <AppText variant="small">{mimeType === 'image/png' ? 'PNG' : 'JPEG'}</AppText>
+                <AppText variant="small">
+                    {width} × {height}
+                </AppText>
+            </EditSummary>
             {edit.faces.length > 0 && edit.regions.length > 0 && (
                 <AppText variant="small">
                     {plural(edit.regions.length, 'region')} hidden by hand
@@ -40,18 +32,7 @@ export default function ExportDetails({ photo }) {
             {covers.length > 0 && hasSearchFailed(photo) && (
                 <Banner message="The search for faces failed. Check for any that still show." />
             )}
-            {covers.some(({ style }) => isWeak(style)) && (
-                <Banner message={`Low intensity. ${WEAK_STYLE}.`} />
-            )}
-            {stillCovered.length > 0 && (
-                <Banner tone="info" message={stillCoveredNote(stillCovered)} />
-            )}
+            {hasWeakCover(covers, photo) && <Banner message={`${WEAK_STYLE}.`} />}
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    file: { alignItems: 'flex-end' },
-    format: { fontSize: 15 },
-    size: { fontSize: 13 },
-});

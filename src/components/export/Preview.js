@@ -1,44 +1,52 @@
 import { useState } from 'react';
-import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
+import { isLong } from '../../editing/viewport';
 import { palette, shared } from '../../styles/theme';
-import { messageOf } from '../../utilities/UserError';
-import Banner from '../Banner';
 import usePicture from '../usePicture';
+import LongPreview from './LongPreview';
+import PreviewStatus from './PreviewStatus';
 
 const LONGEST = 1600;
 
-// The picture that will be saved, without outlines. It can be pinched for a closer look.
-export default function Preview({ photo }) {
+function WholePreview({ photo, room }) {
     const { uri, error } = usePicture(photo, LONGEST);
-    const [room, setRoom] = useState(null);
+    if (!uri || !room) {
+        return <PreviewStatus error={error} />;
+    }
+    return (
+        <View style={StyleSheet.absoluteFill}>
+            <ResumableZoom>
+                <Image
+                    accessible
+                    role="img"
+                    aria-label="Preview"
+                    source={{ uri }}
+                    style={fitContainer(photo.width / photo.height, room)}
+                />
+            </ResumableZoom>
+        </View>
+    );
+}
 
+// The picture that will be saved, without outlines. It can be pinched, or scrolled if it is long.
+export default function Preview({ photo }) {
+    const [room, setRoom] = useState(null);
     return (
         <View
             style={[shared.centred, styles.room]}
-            onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+            // A browser lays out a screen that lies under another at no size.
+            onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setRoom(layout)}
         >
-            {error && <Banner message={messageOf(error, "Couldn't draw the preview")} />}
-            {!error && !uri && (
-                <ActivityIndicator aria-label="Drawing the preview" color={palette.white} />
-            )}
-            {uri && room?.height > 0 && (
-                <View style={StyleSheet.absoluteFill}>
-                    <ResumableZoom>
-                        <Image
-                            accessible
-                            role="img"
-                            aria-label="Preview"
-                            source={{ uri }}
-                            style={fitContainer(photo.width / photo.height, room)}
-                        />
-                    </ResumableZoom>
-                </View>
+            {isLong(photo) ? (
+                room && <LongPreview photo={photo} room={room} />
+            ) : (
+                <WholePreview photo={photo} room={room} />
             )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    room: { flex: 1, minHeight: '45%', overflow: 'hidden', backgroundColor: palette.charcoal },
+    room: { flex: 1, minHeight: '40%', overflow: 'hidden', backgroundColor: palette.charcoal },
 });

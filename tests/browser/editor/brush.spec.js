@@ -2,22 +2,7 @@ const { range } = require('lodash');
 const { decode } = require('../../support/photos');
 const { storedEdit } = require('../../support/storedEdit');
 const { centreOf, expect, lineFrom, test } = require('../driver');
-const { blackEdges, blank, brushOn, chooseBars } = require('./steps');
-
-// Opens a blank photo with the brush in black, and returns the photo's middle on screen.
-async function blackBrush(app) {
-    const at = await brushOn(app, await blank().png().toBuffer());
-    await chooseBars(app);
-    await expect.poll(async () => (await app.photoBox()).y).toBeCloseTo(at(0, 0).y, 0);
-    return { at, ...at(1500, 1000) };
-}
-
-// Whether the screen is black at a point.
-async function isBlackAt(app, { x, y }) {
-    await app.frames();
-    const shot = await decode(await app.page.screenshot({ clip: { x, y, width: 1, height: 1 } }));
-    return Math.max(...shot.at(0, 0).slice(0, 3)) < 10;
-}
+const { blackBrush, blackEdges, blank, brushOn, isBlackAt } = require('./steps');
 
 const regionBox = (app) => app.regions().boundingBox();
 

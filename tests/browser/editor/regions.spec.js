@@ -104,17 +104,17 @@ test('a drag in any of four directions while zoomed gives the same region', asyn
     expect(boxes).toEqual(Array(4).fill(boxes[0]));
 });
 
-test('a dropped region is resized, dragged half off the photo, and saved clipped', async ({
+test('an added region is resized, dragged half off the photo, and saved clipped', async ({
     app,
 }) => {
     const at = await brushOn(app, await blank().jpeg().toBuffer());
     await chooseBars(app);
     await expect.poll(async () => (await app.photoBox()).y).toBeCloseTo(at(0, 0).y, 0);
     const { x, y } = at(1500, 1000);
-    await app.tapAt({ x, y });
+    await app.press('Add region');
     await expect(app.button('Delete')).toBeVisible();
     await app.frames();
-    await app.drag({ x: x + 32, y: y + 32 }, { x: x + 72, y: y + 32 });
+    await app.drag({ x: x + 32, y: y + 16 }, { x: x + 72, y: y + 32 });
     await expect.poll(async () => (await app.regions().boundingBox()).width).toBeCloseTo(104, 0);
     await app.drag({ x, y }, { x: 2, y });
     const [left, , right] = await blackEdges(await app.save());

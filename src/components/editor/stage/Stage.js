@@ -1,0 +1,112 @@
+import debounce from 'lodash/debounce';
+import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
+import input from '../../../api/input';
+import LiveCanvas from '../../../api/LiveCanvas';
+import { coversOf } from '../../../editing/covers';
+import { planBadges } from '../../../editing/interaction/badges';
+import { toolsOf } from '../../../editing/interaction/reducer';
+import { IDLE } from '../../../editing/interaction/touches';
+import { useApp } from '../../../state/AppContext';
+import AccessLayer from '../access/AccessLayer';
+import drawStage from './drawStage';
+import useScene from './useScene';
+import useStageGesture from './useStageGesture';
+
+const WHEEL_REST_MS = 120;
+
+// A shared value that follows `value`, for the UI thread to read.
+function useLive(value) {
+    const live = useSharedValue(value);
+    useLayoutEffect(() => live.set(value), [live, value]);
+    return live;
+}
+
+// The photo with its covers and outlines, and everything that fingers do to it.
+export default function Stage({ photo, source, camera, editor, showsOriginal, onError }) {
+    const { stage, liveView, liveTouch, nudge, settle } = camera;
+    const { edit, mode, selectedId, offer } = editor;
+    const hasToast = useApp((state) => state.toast !== null);
+    const surface = useRef(null);
+    const finishedDraft = useSharedValue(null);
+
+    // The cover under the finger leaves the layers, and is drawn live. A new object redraws them.
+    const [lifted, setLifted] = useState({});
+    const covers = useMemo(
+        () => coversOf(edit).filter((cover) => cover.id !== lifted.id),
+        [edit, lifted],
+    );
+    const liveScene = useScene({ photo, source, covers, camera, finishedDraft, onError });
+
+    const liveTools = useLive(toolsOf(editor, stage));
+    const liveControls = useLive({ mode, selectedId, offer, showsOriginal, hasToast });
+    const liveEdit = useLive(
+        useMemo(() => {
+            const { faces, regions, globalStyle, brushStyle } = edit;
+            return { faces, regions, globalStyle, brushStyle, badges: planBadges(faces) };
+        }, [edit]),
+    );
+
+    const onStep = useLatestCallback(({ outcome, view, time, hasMoved, hadDraft, liftedId }) => {
+        if (hasMoved) {
+            settle(view);
+        }
+        if (outcome) {
+            editor.dispatch({ ...outcome, view, time });
+        }
+        if (hadDraft || liftedId) {
+            setLifted({ id: liftedId });
+        }
+    });
+    const gesture = useStageGesture(camera, liveTools, finishedDraft, onStep);
+
+    useEffect(() => input.claimTouches(surface.current), []);
+
+    // A finger that is still down when the stage goes is never heard lifting.
+    useEffect(() => () => liveTouch.set(IDLE), [liveTouch]);
+
+    useEffect(() => {
+        const rest = debounce(settle, WHEEL_REST_MS);
+        return input.onWheel(surface.current, (step) => {
+            if (liveTouch.get().phase === 'idle') {
+                rest(nudge(step));
+            }
+        });
+    }, [liveTouch, nudge, settle]);
+
+    const watch = useMemo(
+        () => [liveScene, liveView, liveTouch, finishedDraft, liveTools, liveControls, liveEdit],
+        [liveScene, liveView, liveTouch, finishedDraft, liveTools, liveControls, liveEdit],
+    );
+    const draw = useCallback(
+        (canvas) => {
+            'worklet';
+            const [scene, view, touch, finished, tools, controls, shown] = watch.map((live) =>
+                live.get(),
+            );
+            const draft = touch.draft ?? finished;
+            drawStage(canvas, { scene, view, touch, draft, ...tools, ...controls, ...shown });
+        },
+        [watch],
+    );
+
+    return (
+        <GestureDetector gesture={gesture}>
+            <View
+                ref={surface}
+                collapsable={false}
+                style={[StyleSheet.absoluteFill, input.clipped]}
+            >
+                <LiveCanvas draw={draw} watch={watch} style={styles.canvas} />
+                <AccessLayer camera={camera} editor={editor} />
+            </View>
+        </GestureDetector>
+    );
+}
+
+const styles = StyleSheet.create({
+    canvas: { flex: 1, pointerEvents: 'none' },
+});

@@ -1,0 +1,56 @@
+'worklet';
+import { scoped } from '../../../api/skia';
+import { regionCover } from '../../../editing/covers';
+import { canTurn } from '../../../editing/shapes';
+import { drawOriginal, drawPhoto } from '../../../photo/drawing/drawPhoto';
+import drawHandles from './drawHandles';
+import drawLoupe from './drawLoupe';
+import { drawFaces, drawOffer, drawShapeOutline } from './drawOutlines';
+import drawScrollBars from './drawScrollBars';
+import createPens from './pens';
+
+// One frame of the Editor, in points. Nothing drawn here but the covers reaches an export.
+export default function drawStage(canvas, frame) {
+    const { scene, view, stage, touch, draft, adjustable, offer } = frame;
+    if (!scene.whole) {
+        return;
+    }
+    if (frame.showsOriginal) {
+        drawOriginal(canvas, scene, view);
+        return;
+    }
+    const cover =
+        draft && regionCover({ styleOverride: frame.brushStyle, ...draft }, frame.globalStyle);
+    const selected = draft ?? frame.regions.find((region) => region.id === frame.selectedId);
+
+    scoped((own) => {
+        const pens = createPens(own);
+        const drawAt = (anyView) => {
+            drawPhoto(canvas, scene, cover, anyView);
+            // The line round a long stroke costs too much to work out in every frame.
+            if (selected && canTurn(selected)) {
+                drawShapeOutline(canvas, pens, selected, anyView);
+            }
+        };
+        drawAt(view);
+        if (frame.mode !== 'check') {
+            drawFaces(canvas, pens, frame);
+        }
+        if (offer) {
+            drawOffer(canvas, pens, offer, view);
+        }
+        if (adjustable && touch.phase !== 'drawing') {
+            drawHandles(
+                canvas,
+                pens,
+                draft?.id === adjustable.id ? draft : adjustable,
+                view,
+                stage,
+            );
+        }
+        drawScrollBars(canvas, pens, view, stage);
+        if (touch.loupe) {
+            drawLoupe(canvas, pens, touch.loupe, frame, drawAt);
+        }
+    });
+}

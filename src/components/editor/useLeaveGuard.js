@@ -1,2 +1,0 @@
-// screens/Editor.js guards the way back.
-export default function useLeaveGuard() {}

@@ -1,1 +1,0 @@
-export { isPrepared } from './photo';
