@@ -62,9 +62,9 @@ export default function averageCells(source, grid, masks, finest) {
     const cells = grid.width * grid.height;
     const pixel = source.width / source.image.width();
 
-    // A power of two along each side of a cell, and each the mean of at least a pixel or so.
+    // A power of two along each side of a cell, and up to the limit one for each pixel, so none is skipped.
     const limit = clamp(2 ** Math.floor(Math.log2(MOST_SAMPLES / cells) / 2), 4, finest);
-    const samplesAlong = (side) => clamp(2 ** Math.ceil(Math.log2(side / pixel / 2)), 1, limit);
+    const samplesAlong = (side) => clamp(2 ** Math.ceil(Math.log2(side / pixel)), 1, limit);
     let across = samplesAlong(area.w / grid.width);
     let down = samplesAlong(area.h / grid.height);
     let size = { width: grid.width * across, height: grid.height * down };
