@@ -14,8 +14,10 @@ export function hasIntensity(style) {
     return style.type === 'blur' || style.type === 'pixelate';
 }
 
+// Whether a style may leave any subject recognisable. For Pixelate that depends on the subject's size,
+// so see weakCovers.js.
 export function isWeak(style) {
-    return hasIntensity(style) && style.intensity < 5;
+    return style.type === 'blur' && style.intensity < 5;
 }
 
 // Names exactly what changes the picture, so it serves for comparing styles too.

@@ -1,21 +1,23 @@
 import { intersect, rectOf, shorterSide } from './geometry';
 import { patchesOf } from './patches';
+import { isWeak } from './styles';
 
-const WEAKEST_SAFE_BLUR = 5;
 const MOST_SAFE_BLOCKS = 8;
 
-function isWeak({ style }, { bounds, reach, cell }, size) {
+function hidesTooLittle({ style }, { bounds, reach, cell }, size) {
     if (style.type === 'pixelate') {
         const onPhoto = intersect(reach, rectOf(size)) ?? bounds;
         return Math.min(shorterSide(bounds), shorterSide(onPhoto)) / cell > MOST_SAFE_BLOCKS + 1e-6;
     }
-    return style.type === 'blur' && style.intensity < WEAKEST_SAFE_BLUR;
+    return isWeak(style);
 }
 
 // Whether a subject may stay recognisable on a photo of this size: under any of the covers, or under
 // the one with this id. Pass every cover either way, since those that touch are hidden as one.
 export function hasWeakCover(covers, size, id) {
     return patchesOf(covers, size).some((patch) =>
-        patch.covers.some((cover) => (!id || cover.id === id) && isWeak(cover, patch, size)),
+        patch.covers.some(
+            (cover) => (!id || cover.id === id) && hidesTooLittle(cover, patch, size),
+        ),
     );
 }
