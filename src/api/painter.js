@@ -1,3 +1,4 @@
+import { ImageFormat } from '@shopify/react-native-skia';
 import files from './files';
 import graphics from './graphics';
 import { filterFromSrgb } from './images/colours';
@@ -32,5 +33,22 @@ export default {
             filter?.dispose();
             surface.dispose();
         }
+    },
+
+    // Resolves with a JPEG data URI of an opaque image, with what `paint(pen)` draws over it. To the pen
+    // the image has the size `span`. Neither the image nor `paint` is used once this has returned.
+    async paintOver(image, { span, quality, paint }) {
+        return scoped((own) => {
+            const surface = own(graphics.makeSurface(image.width(), image.height()));
+            const canvas = surface.getCanvas();
+            canvas.drawImage(image, 0, 0);
+            canvas.scale(image.width() / span.width, image.height() / span.height);
+            paint(skiaPen(canvas));
+            const jpeg = own(surface.makeImageSnapshot()).encodeToBase64(
+                ImageFormat.JPEG,
+                100 * quality,
+            );
+            return `data:image/jpeg;base64,${jpeg}`;
+        });
     },
 };

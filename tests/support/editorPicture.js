@@ -11,7 +11,7 @@ export function openEditorPicture(image) {
     const size = sizeOf(image);
     let shown = {};
     const show = (changes) => (shown = changeScene(shown, changes));
-    const scene = createScene(size, { ...size, image }, 1, show);
+    const scene = createScene({ preview: { name: 'none' } }, { ...size, image }, 1, show);
     const frame = (draw) => scoped((own) => pixelsOf(own(paintImage(size, draw))));
     return {
         setCovers: scene.setCovers,

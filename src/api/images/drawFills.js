@@ -1,6 +1,5 @@
 // Fills finished paths with finished pictures on a browser's own canvas, which does that ten times as
 // fast as Skia's WebAssembly build. Skia has worked out both, so nothing here knows of shapes or styles.
-import memoize from 'lodash/memoize';
 import toPath2D from './toPath2D';
 
 // A pattern cannot repeat its edge. A tile of four mirror images comes to the same for the pixel or
@@ -24,17 +23,40 @@ function patternOf(context, tile, { matrix, isSmooth }) {
     pattern.setTransform(matrix);
     context.imageSmoothingEnabled = isSmooth;
     // The better filter is needed only to shrink, and takes twice as long.
-    context.imageSmoothingQuality = Math.hypot(matrix.a, matrix.b) < 1 ? 'medium' : 'low';
+    const scale = Math.hypot(matrix.a, matrix.b) * context.getTransform().a;
+    context.imageSmoothingQuality = scale < 1 ? 'medium' : 'low';
     return pattern;
 }
 
-// A fill is { commands, ink }. The ink is { colour }, or { image, matrix, isSmooth } with an ImageData.
-export default async function drawFills(context, fills) {
-    const tileOf = memoize(mirroredTile);
-    const tiles = await Promise.all(fills.map(({ ink }) => ink.image && tileOf(ink.image)));
-    fills.forEach(({ commands, ink }, index) => {
-        context.fillStyle = ink.image ? patternOf(context, tiles[index], ink) : ink.colour;
-        context.fill(toPath2D(commands));
-    });
-    tiles.forEach((tile) => tile?.close());
+// Returns a function that resolves with the port's next message.
+function readerOf(port) {
+    const reader = new ReadableStream({
+        start(stream) {
+            port.onmessage = ({ data }) => stream.enqueue(data);
+            port.onmessageerror = () => stream.error(new Error('A fill was lost on its way'));
+        },
+    }).getReader();
+    return async () => (await reader.read()).value;
+}
+
+// Draws the fills that come through `port`, until a null. A fill is { commands, ink }, and an ink is
+// { colour } or { picture, pixels, matrix, isSmooth }. Pictures are numbered, and their `pixels` come once.
+export default async function drawFills(context, port) {
+    const next = readerOf(port);
+    const tiles = [];
+    try {
+        for (let fill = await next(); fill; fill = await next()) {
+            const { commands, ink } = fill;
+            if (ink.pixels) {
+                tiles[ink.picture] = await mirroredTile(ink.pixels);
+            }
+            context.fillStyle = ink.colour ?? patternOf(context, tiles[ink.picture], ink);
+            context.fill(toPath2D(commands));
+            // A canvas puts off its drawing until it is read, and would then do it all at the end.
+            context.getImageData(0, 0, 1, 1);
+        }
+    } finally {
+        tiles.forEach((tile) => tile.close());
+        port.close();
+    }
 }

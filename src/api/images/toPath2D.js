@@ -1,12 +1,11 @@
-// Skia's path verbs, by their number: how many values each takes, and how a browser draws it. `from`
-// is where the last one ended.
+// How a browser draws each of Skia's path verbs, by the verb's number.
 const VERBS = [
-    { length: 2, draw: (path, values) => path.moveTo(...values) },
-    { length: 2, draw: (path, values) => path.lineTo(...values) },
-    { length: 4, draw: (path, values) => path.quadraticCurveTo(...values) },
-    { length: 5, draw: conicTo },
-    { length: 6, draw: (path, values) => path.bezierCurveTo(...values) },
-    { length: 0, draw: (path) => path.closePath() },
+    (path, values) => path.moveTo(...values),
+    (path, values) => path.lineTo(...values),
+    (path, values) => path.quadraticCurveTo(...values),
+    conicTo,
+    (path, values) => path.bezierCurveTo(...values),
+    (path) => path.closePath(),
 ];
 
 // A browser has no conics. On a quarter circle, this cubic lies outside by 0.03% of the radius at most.
@@ -23,16 +22,13 @@ function conicTo(path, [controlX, controlY, x, y, weight], [fromX, fromY]) {
     );
 }
 
-// `commands` is a Skia path's verbs, each followed by its values.
+// `commands` come from SkPath.toCmds. Each is a verb, its points' coordinates and, for a conic, a weight.
 export default function toPath2D(commands) {
     const path = new Path2D();
-    let from;
-    for (let at = 0; at < commands.length;) {
-        const { length, draw } = VERBS[commands[at++]];
-        const values = commands.subarray(at, (at += length));
-        draw(path, values, from);
-        const coordinates = length - (length % 2);
-        from = values.subarray(coordinates - 2, coordinates);
+    let lastPoint;
+    for (const [verb, ...values] of commands) {
+        VERBS[verb](path, values, lastPoint);
+        lastPoint = VERBS[verb] === conicTo ? values.slice(-3, -1) : values.slice(-2);
     }
     return path;
 }

@@ -5,6 +5,7 @@ import { patchesOfGroups } from '../../editing/patches';
 import { visibleRect } from '../../editing/viewport';
 import { loadDetail } from '../files/loadImage';
 import createLayer from './createLayer';
+import { lendSource } from './loadSource';
 import paintPart from './paintPart';
 
 // A layer is sharp enough until the screen wants this much more from it.
@@ -21,6 +22,8 @@ export default function createScene(photo, source, fitScale, show) {
     const isNearlyWhole = 2 * fitScale * source.width > source.image.width();
     const base = paintPart(source, [], rectOf(source), isNearlyWhole ? 1 : fitScale);
     const whole = createLayer(source, base, rectOf(source));
+    // Export opens over the Editor, so its preview and the saved file need not decode the source again.
+    const stopLending = lendSource(photo, source);
     let detail = null;
     let patches = [];
     let wanted = null;
@@ -86,6 +89,7 @@ export default function createScene(photo, source, fitScale, show) {
 
         dispose() {
             isClosed = true;
+            stopLending();
             whole.dispose();
             dropDetail();
         },

@@ -5,17 +5,26 @@ import { EDGE } from '../../editing/covers';
 import { cornersOf, roundOut } from '../../editing/geometry';
 import { extentOf, fillsExtent, outlineOf } from '../../editing/shapes';
 
+// In a browser this is several times as fast as the builder's own addPoly.
+function addLine(builder, points) {
+    builder.moveTo(points[0].x, points[0].y);
+    for (let i = 1; i < points.length; i++) {
+        builder.lineTo(points[i].x, points[i].y);
+    }
+    return builder;
+}
+
 // The one place where outlines become a path to fill. They all run clockwise, so overlaps add up.
 export function pathFrom(outlines) {
     return scoped((own) => {
         const builder = own(Skia.PathBuilder.Make());
         for (const { points, width } of outlines) {
             if (width) {
-                const line = own(Skia.Path.Polygon(points, false));
+                const line = own(addLine(own(Skia.PathBuilder.Make()), points).build());
                 const round = { width, cap: StrokeCap.Round, join: StrokeJoin.Round };
                 builder.addPath(own(Skia.Path.Stroke(line, round)));
             } else {
-                builder.addPoly(points, true);
+                addLine(builder, points).close();
             }
         }
         return builder.build();

@@ -1,6 +1,8 @@
 import { ImageFormat } from '@shopify/react-native-skia';
+import painter from '../../api/painter';
 import { scoped } from '../../api/skia';
 import { rectOf } from '../../editing/geometry';
+import drawCovers from './drawCovers';
 import { withSource } from './loadSource';
 import paintPart from './paintPart';
 
@@ -17,6 +19,16 @@ export function renderPart(source, covers, rect, longest) {
     return scoped((own) => pictureUri(own(paintPart(source, covers, rect, scale))));
 }
 
+// Resolves with the same for a whole photo. In a browser, most of this work is done off the page's thread.
 export function renderPhoto(photo, covers, longest) {
-    return withSource(photo, (source) => renderPart(source, covers, rectOf(source), longest));
+    const scale = longest / Math.max(photo.width, photo.height);
+    return withSource(photo, (source) =>
+        scoped((own) =>
+            painter.paintOver(own(paintPart(source, [], rectOf(source), scale)), {
+                span: { width: source.width, height: source.height },
+                quality: QUALITY / 100,
+                paint: (pen) => drawCovers(pen, source, covers),
+            }),
+        ),
+    );
 }

@@ -51,9 +51,15 @@ export default async function exportPhoto(photo, covers, { stripMetadata }) {
     requirePaintable(covers, photo);
     const { sourceUri, mimeType } = photo;
     const tagsName = stripMetadata === false ? photo.tagsName : null;
-    await Promise.all([sourceUri, tagsName].filter(Boolean).map(requireFile));
+    if (tagsName) {
+        await requireFile(tagsName);
+    }
 
-    const encoded = await encodeCovered(photo, covers);
+    // The working copy is looked for only after a failure, so that decoding starts at once.
+    const encoded = await encodeCovered(photo, covers).catch(async (error) => {
+        await requireFile(sourceUri);
+        throw error;
+    });
     const tags = tagsName && (await files.read(tagsName));
     return {
         name: `photo-${randomName()}.${extensionOf(mimeType)}`,
