@@ -1,7 +1,7 @@
 'worklet';
 import { inflate, overlaps } from './geometry';
-import { distanceTo, extentOf, hasSoftEdge, outlineOf, thicknessOf } from './shapes';
-import { cellSize, fillOf } from './strength';
+import { extentOf, hasSoftEdge, thicknessOf } from './shapes';
+import { fillOf } from './strength';
 
 // A cover is what gets drawn: a shape with its `style` and `isFace`. One whose fade would reach
 // Visible faces lists their shapes in `keepOff`.
@@ -18,8 +18,6 @@ export function regionCover(region, globalStyle) {
         ...region,
         isFace: region.enabled !== undefined,
         style: region.styleOverride ?? globalStyle,
-        shape: region.kind,
-        line: region.points && outlineOf(region).points,
     };
 }
 
@@ -45,26 +43,4 @@ export function coversOf({ faces, regions, globalStyle }) {
         const keepOff = reach ? visible.filter((_, index) => overlaps(extents[index], reach)) : [];
         return keepOff.length ? { ...cover, keepOff } : cover;
     });
-}
-
-export function strengthOf(cover, size) {
-    return cover.style.type === 'bar' ? 2e9 : cellSize(cover, size);
-}
-
-export function distanceToCover(point, cover) {
-    return distanceTo(cover, point);
-}
-
-// The faces that are switched off, yet have a cover over their eyes, nose or mouth.
-export function facesStillCovered(faces, covers) {
-    const spots = [0.35, 0.5, 0.65];
-    const liesOver = (cover, { x, y, w, h }) =>
-        spots.some((across) =>
-            spots.some((down) => !distanceToCover({ x: x + across * w, y: y + down * h }, cover)),
-        );
-    return faces.filter(
-        ({ enabled, bounds }) =>
-            !enabled &&
-            covers.some((cover) => overlaps(cover.bounds, bounds) && liesOver(cover, bounds)),
-    );
 }

@@ -1,7 +1,7 @@
 'worklet';
 import { boundsOf, distance, distanceToSegment } from './geometry';
 import { POINT_STEPS } from './limits';
-import { outlineOf, strokeAlong } from './shapes';
+import { strokeAlong } from './shapes';
 
 // The line behind a finger, smoothed and thinned as it grows, so that a long stroke stays quick to
 // draw and is stored as it was shown. A library's thinning could not run on the UI thread.
@@ -77,9 +77,4 @@ export function strokeOf({ corners, run, samples, width, slack }) {
     const line = [...corners, ...run.slice(-1), ...curve(samples, width)];
     const { w, h } = boundsOf(line);
     return strokeAlong(line, width + 2 * slack + Math.hypot(w, h) / POINT_STEPS);
-}
-
-export function inkOf(trail) {
-    const stroke = strokeOf(trail);
-    return { ...stroke, line: outlineOf(stroke).points };
 }

@@ -45,10 +45,6 @@ export function drawPatches(pen, source, patches, area) {
     }
 }
 
-export function drawCover(pen, source, cover) {
-    drawPatches(pen, source, patchesOf([cover], source), rectOf(source));
-}
-
 // Hides things, for thumbnails, the preview and the export. The pen works in source pixels, and `source`
 // comes from loadSource. With `area`, only what reaches into it is drawn.
 export default function drawCovers(pen, source, covers, area) {

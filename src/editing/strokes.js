@@ -1,1 +1,0 @@
-export { strokeAlong } from './shapes';

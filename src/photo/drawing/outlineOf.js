@@ -1,2 +1,0 @@
-export { reachOf } from '../../editing/covers';
-export { pathOf as default } from './paths';
