@@ -6,6 +6,7 @@ import UnconfirmedNotice from '../components/plan/paywall/UnconfirmedNotice';
 import useStoreCheck from '../components/plan/useStoreCheck';
 import { paysForBoth } from '../plans/entitlement';
 import { useActions, useApp } from '../state/AppContext';
+import { photoById } from '../state/photos/createQueue';
 
 // What the Paywall has to show, or null once the plan that it was opened for has arrived.
 // A Weekly subscriber who came by choice `isUpgrading`: only Lifetime ends that visit.
@@ -25,7 +26,7 @@ function viewFor({ status, unlocked, entitlement }, isUpgrading) {
 // `route.params.blocked` is the save that opened it, if one did: see useWithPaywall.js.
 export default function Paywall({ navigation, route }) {
     const waiting = route.params?.blocked;
-    const photo = useApp((state) => state.photos.find(({ id }) => id === waiting?.photoId));
+    const photo = useApp(photoById(waiting?.photoId));
     const blocked = waiting && { photo, count: waiting.count };
 
     const hasWeekly = useApp(

@@ -250,7 +250,7 @@ test('past the 7 days, Home says that it could not confirm the plan, and Retry d
     await findText('Store unavailable, try again');
     await atStore('setMode', 'normal');
     await press('Retry');
-    await until(() => expect(screen.queryByText(/confirm|free saves/)).toBeNull());
+    await until(() => expect(screen.queryByText(/confirm|free saves/)).not.toBeOnTheScreen());
 });
 
 test('the Paywall shows the plans that the store returns, and no others', async () => {
