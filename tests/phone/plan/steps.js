@@ -32,7 +32,9 @@ export async function reachExport(photo) {
 export const paywallOpen = () => until(() => screen.getByRole('radio', { name: /^Lifetime/ }));
 
 export const paywallGone = () =>
-    until(() => expect(screen.queryByRole('button', { name: 'Restore purchases' })).not.toBeOnTheScreen());
+    until(() =>
+        expect(screen.queryByRole('button', { name: 'Restore purchases' })).not.toBeOnTheScreen(),
+    );
 
 export async function blockedAt(action) {
     await launchWithSavesUsed(3);

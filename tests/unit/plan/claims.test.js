@@ -8,6 +8,7 @@ import accountRecord from '../../../src/api/billing/accountRecord';
 import PlanLine from '../../../src/components/plan/PlanLine';
 import PlanSection from '../../../src/components/plan/PlanSection';
 import SavesLeft from '../../../src/components/plan/SavesLeft';
+import StrayTapGuard from '../../../src/components/StrayTapGuard';
 import { MINUTE } from '../../../src/plans/dates';
 import Paywall from '../../../src/screens/Paywall';
 import StorePage from '../../../src/screens/StorePage';
@@ -86,6 +87,7 @@ async function live(steps, seen) {
             <AppProvider>
                 <Screens onStart={(plan) => (app = plan)} />
             </AppProvider>,
+            { wrapper: StrayTapGuard },
         );
         await act(() => pass(0));
     }
