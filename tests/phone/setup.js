@@ -1,4 +1,6 @@
 import * as fc from 'fast-check';
+import './reactWarnings';
+import './worklets/check';
 import './doubles/device';
 import './doubles/storage';
 import './doubles/files';
