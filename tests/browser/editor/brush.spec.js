@@ -47,7 +47,8 @@ test('a stroke is selected on its ink, moved, and resized by its corner', async 
 
 test('the cover and the loupe show while the finger is down', async ({ app }) => {
     const { x, y } = await blackBrush(app);
-    // The loupe's middle is at 60, 122, and shows the corner that the finger holds.
+    await expect(app.text('No faces found')).toBeHidden();
+    // With no toast to keep clear of, the loupe's middle is at 60, 122. It shows the finger's corner.
     const inLoupe = [45, 75].map((across) => ({ x: across, y: 107 }));
     const blackness = () => Promise.all([{ x, y }, ...inLoupe].map((spot) => isBlackAt(app, spot)));
     await app.touch('touchStart', [{ x: x - 50, y: y - 50 }]);

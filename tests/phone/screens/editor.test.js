@@ -16,7 +16,6 @@ import {
     pause,
     pick,
     press,
-    regions,
     relaunch,
     save,
     showStage,

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { mlKit } from '../doubles/faceDetection';
 import { button, face, faces, launch, open, press, regions, save, until } from '../driver';
