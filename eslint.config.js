@@ -22,7 +22,7 @@ const zones = Object.entries(MAY_IMPORT).map(([layer, allowed]) => ({
 }));
 
 module.exports = defineConfig([
-    { ignores: ['dist/', 'dist-*/', 'ios/', 'android/', '.expo/', 'test-results/'] },
+    { ignores: ['dist/', 'dist-*/', 'generated/', 'ios/', 'android/', '.expo/', 'test-results/'] },
     expo,
     { rules: { 'import/no-restricted-paths': ['error', { zones }] } },
     {

@@ -1,4 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { writeNotices } = require('./scripts/notices');
+
+// Every build starts here, those of Xcode and Gradle too.
+writeNotices();
 
 const config = getDefaultConfig(__dirname);
 
