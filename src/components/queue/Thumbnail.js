@@ -12,7 +12,7 @@ export default function Thumbnail({ photo, isInView }) {
 
     let content = <Icon name={isUnreadable(photo) ? 'file' : 'image'} color={palette.slate} />;
     if (uri) {
-        content = <Image source={{ uri }} style={StyleSheet.absoluteFill} />;
+        content = <Image testID="thumbnail" source={{ uri }} style={StyleSheet.absoluteFill} />;
     } else if (statusOf(photo) === 'detecting') {
         content = <ActivityIndicator color={palette.raspberry} />;
     }

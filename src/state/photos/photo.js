@@ -74,7 +74,7 @@ export const PHOTO_RECORD = {
     isValid: (photo) => hasFields(photo) && (!STEPS[photo.step].hasCopies || hasCopies(photo)),
 };
 
-export const storedFieldsOf = (photo) => omit(photo, 'placeholderName', 'searchShare', 'firstLook');
+export const storedFieldsOf = (photo) => omit(photo, 'placeholderName', 'searchShare');
 
 // What can be told from a record.
 

@@ -1,6 +1,7 @@
 const { card, decode, detailIn, differenceIn, sample, sampleAt } = require('../../support/photos');
 const { leaksIn, readTags, withCameraTags } = require('../../support/tags');
 const { expect, test } = require('../driver');
+const { watchDownloads } = require('../plan/steps');
 
 // The names of the files that the app holds in IndexedDB.
 const storedFiles = (page) =>
@@ -120,6 +121,26 @@ test('Share hands a clean file to Web Share where there is one', async ({ app })
     const { type, bytes } = await (await app.page.waitForFunction(() => window.shared)).jsonValue();
     expect(type).toBe('image/jpeg');
     expect(leaksIn(Buffer.from(bytes))).toEqual([]);
+});
+
+test('a cancelled share sheet shows no tick and costs nothing', async ({ app, page }) => {
+    await page.evaluate(() => {
+        navigator.canShare = () => true;
+        navigator.share = async () => {
+            window.wasOpened = true;
+            throw new DOMException('Share canceled', 'AbortError');
+        };
+    });
+    const downloads = watchDownloads(app);
+    await app.open(await sampleAt(1, 640, 428));
+    await app.press('Done');
+    await app.press('Share');
+    await page.waitForFunction(() => window.wasOpened);
+    await expect(app.button('Share')).toBeEnabled();
+    await expect(app.button('Finish')).toBeHidden();
+    await page.reload();
+    await expect(app.text('3 free saves left')).toBeVisible();
+    expect(downloads).toEqual([]);
 });
 
 test('no copy remains after a save, a share, Clear or a relaunch', async ({ app, page }) => {

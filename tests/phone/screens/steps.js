@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import sharp from 'sharp';
 import createRecords from '../../../src/state/photos/createRecords';
 import { decode, differenceIn } from '../../support/photos';
-import { faces, pause, until } from '../driver';
+import { editorReady, faces, pause, press, until } from '../driver';
 
 export const SIZE = { width: 320, height: 240 };
 export const LEFT = { x: 0.1, y: 0.3, w: 0.2, h: 0.3 };
@@ -46,6 +46,11 @@ export const rows = () => screen.queryAllByRole('button', { name: /^Photo \d/ })
 export const rowOf = (number, status) => `Photo ${number}, ${status}, 1 face, 1 hidden · 0 visible`;
 
 export const rowsBecome = (names) => until(() => expect(rows()).toEqual(names));
+
+export async function openRow(number) {
+    await press(new RegExp(`^Photo ${number},`));
+    await editorReady();
+}
 
 export const visibleFaces = () =>
     screen.queryAllByRole('switch', { name: /^Face \d/, checked: false }).map(nameOf);
