@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import input from '../api/input';
@@ -8,6 +8,7 @@ import { useStrayTapGuard } from './StrayTapGuard';
 // Anything that can be tapped: thumb-sized, dimmed while pressed or disabled, and safe from stray
 // taps. A control that does different things at different times names the current one in `purpose`.
 export default function Touchable({
+    ref,
     role = 'button',
     purpose,
     disabled,
@@ -19,8 +20,10 @@ export default function Touchable({
     const view = useRef(null);
     const pressedBy = useRef(null);
 
+    useImperativeHandle(ref, () => view.current);
+
+    // It has come to the spot that was just tapped.
     useLayoutEffect(() => {
-        // It has come to the spot that was just tapped.
         const tap = guard.recentTap();
         if (tap) {
             view.current.measure((x, y, width, height, left, top) => {

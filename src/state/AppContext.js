@@ -19,11 +19,8 @@ export function AppProvider({ children }) {
 // The part of the state that `select` picks, as in useApp((state) => state.settings). The component
 // renders again only when that part changes, so `select` must not build a new object or array.
 export function useApp(select) {
-    const { store, actions } = useContext(AppContext);
-    const selected = useSyncExternalStore(store.subscribe, () =>
-        select ? select(store.get()) : store.get(),
-    );
-    return select ? selected : { ...selected, actions };
+    const { store } = useContext(AppContext);
+    return useSyncExternalStore(store.subscribe, () => select(store.get()));
 }
 
 // Everything that changes the state. It is the same object for as long as the app runs.

@@ -11,7 +11,7 @@ async function doubleTap(app, control, meanwhile) {
     const { clock } = app.page;
     await control.tap({ trial: true });
     const spot = centreOf(await control.boundingBox());
-    await clock.pauseAt((await app.page.evaluate(Date.now)) + 5000);
+    await clock.pauseAt((await app.page.evaluate(() => Date.now())) + 5000);
     await app.rawTouch('touchStart', [spot]);
     await app.rawTouch('touchEnd');
     await meanwhile?.();

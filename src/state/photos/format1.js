@@ -44,13 +44,12 @@ function editFromFormat1(edit) {
     };
 }
 
-export function fromFormat1({ status, savedKey, ...photo }) {
-    const hasSearchFailed = photo.step === 'undetected';
+export function fromFormat1({ status, savedKey, firstLook, ...photo }) {
     return {
         ...photo,
+        ...(photo.step === 'undetected' && { step: 'searchFailed', errorMessage: null }),
         importAttempts: photo.step === 'picked' ? 0 : 1,
         fileName: null,
-        errorMessage: hasSearchFailed ? null : photo.errorMessage,
         edit: editFromFormat1(photo.edit),
         keyFormat: 1,
         reachedExport: false,

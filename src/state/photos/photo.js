@@ -18,7 +18,7 @@ import { isEdit, nullOr } from './isEdit';
 //   step            How far it has been prepared:
 //                       picked → importing → imported → detecting → detected
 //                                    ↓                      ↓
-//                               unreadable             undetected
+//                               unreadable            searchFailed
 //   importAttempts  How many imports have been started.
 //   fileName        What the picker called it, kept only while there is no picture to know it by.
 //   errorMessage    Why it is unreadable, or why its last save in a batch failed.
@@ -41,7 +41,7 @@ const STEPS = {
     imported: { hasCopies: true, isFinal: false },
     detecting: { hasCopies: true, isFinal: false },
     detected: { hasCopies: true, isFinal: true },
-    undetected: { hasCopies: true, isFinal: true },
+    searchFailed: { hasCopies: true, isFinal: true },
 };
 
 // One interrupted import may be chance. After two, the photo is probably what kills the app.
@@ -87,7 +87,7 @@ export const isImported = ({ step }) => STEPS[step].hasCopies;
 
 export const isUnreadable = ({ step }) => step === 'unreadable';
 
-export const hasSearchFailed = ({ step }) => step === 'undetected';
+export const hasSearchFailed = ({ step }) => step === 'searchFailed';
 
 export const editKeyOf = ({ edit, keyFormat }) => (keyFormat === 1 ? format1Key : editKey)(edit);
 
@@ -181,7 +181,7 @@ export const takeFoundFaces = (photo, faces) => ({ ...photo, edit: withFaces(pho
 
 export const finishSearch = (photo, faces) => atStep(takeFoundFaces(photo, faces), 'detected');
 
-export const failSearch = (photo) => atStep(photo, 'undetected');
+export const failSearch = (photo) => atStep(photo, 'searchFailed');
 
 // At launch: whatever was under way when the app closed waits to be done again.
 export function resume(photo) {

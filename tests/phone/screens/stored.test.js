@@ -3,7 +3,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import { omit, times } from 'lodash';
+import { omit } from 'lodash';
 import * as details from '../../../src/components/export/ExportDetails';
 import FORMAT_1 from '../../support/format1.json';
 import { mlKit } from '../doubles/faceDetection';
@@ -61,8 +61,8 @@ describe('format 1', () => {
     }
 
     async function pressTimes(name, count) {
-        for (const each of times(count, () => name)) {
-            await press(each);
+        for (let done = 0; done < count; done += 1) {
+            await press(name);
         }
     }
 
@@ -96,12 +96,12 @@ describe('format 1', () => {
         await press('Save to Photos');
         await paywallOpen();
 
-        // By now the photo is stored in today's format.
+        // By now it is stored in today's format. The first photo, being saved, leaves the queue.
         await relaunch();
         await press(/^Resume/);
-        await openRow(3);
+        await openRow(2);
         await pressTimes('Undo', 6);
-        expect(await facesWhenSaved(2)).toEqual(['covered', 'covered', 'covered']);
+        expect(await facesWhenSaved(1)).toEqual(['covered', 'covered', 'covered']);
         expect([device.saved.length, await savesUsed()]).toEqual([3, 3]);
     });
 
