@@ -6,18 +6,21 @@ import { savesLeft } from './quota';
 
 const trialEnd = ({ trialDays }, now) => now + trialDays * DAY;
 
-// Why the Paywall is showing.
-export function describeNeed(quota, isSubscriber) {
-    if (isSubscriber) {
-        return 'Pay once, and never renew again.';
+// Why the Paywall is showing, and what a plan would add. `blocked` is the save that opened it.
+export function describePitch(quota, blocked, heldPlan) {
+    if (heldPlan) {
+        return { headline: 'Keep it for good', need: 'Pay once, and never renew again.' };
     }
-    return savesLeft(quota) === 0
-        ? 'Free saves used up. Your edits are kept.'
-        : `You have ${plural(savesLeft(quota), 'free save')} left.`;
+    const left = savesLeft(quota);
+    const waiting = blocked?.count > 1 ? `${blocked.count} photos are` : '1 photo is';
+    return {
+        headline: blocked ? `${waiting} waiting` : 'No more counting saves',
+        need: left
+            ? `You have ${plural(left, 'free save')} left.`
+            : 'Free saves used up. Your edits are kept.',
+        benefits: ['Unlimited saves and shares', 'Whole batches saved in one go'],
+    };
 }
-
-export const describeWaiting = ({ count = 1 }) =>
-    count === 1 ? '1 photo is waiting' : `${count} photos are waiting`;
 
 // The line under a plan's name. `offers` is all that the store sells.
 export function describeOffer(offer, offers) {

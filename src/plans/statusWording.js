@@ -8,7 +8,7 @@ import { describeSavesLeft, STORE_UNAVAILABLE } from './wording';
 export const PLAN_NAMES = { weekly: 'Weekly', lifetime: 'Lifetime' };
 
 export const CANCEL_WEEKLY =
-    'Your Weekly subscription still renews. Cancel it, so that you do not pay for both.';
+    'Your Weekly subscription still renews. Cancel it, so that you do not pay for both. Lifetime stays yours.';
 export const WEEKLY_CANCELLED = 'Weekly is cancelled. You will not be charged again.';
 
 // What is said when a request to the store ends in anything but a plan.

@@ -19,7 +19,10 @@ function describeNotice(plan) {
     }
     if (plan.status === 'ending') {
         const end = formatMoment(plan.entitlement.expiresAt);
-        return { tone: 'success', message: `Cancelled. You keep unlimited saves until ${end}.` };
+        return {
+            tone: 'success',
+            message: `Cancelled. You keep unlimited saves until ${end}, and will not be charged.`,
+        };
     }
     return pending && { tone: 'info', message: pending };
 }

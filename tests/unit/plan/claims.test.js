@@ -124,7 +124,7 @@ async function live(steps, seen) {
             }
             await act(() => pass(SECOND));
             const account = await accountRecord.read();
-            for (const line of screen.toJSON().flatMap(linesOf)) {
+            for (const line of linesOf(screen.toJSON())) {
                 seen.add(checkLine(line, account));
             }
         }

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { describeTerms } from '../../../plans/offerWording';
+import { describeTerms, describeWeeklyAfterLifetime } from '../../../plans/offerWording';
 import { useApp } from '../../../state/AppContext';
 import { palette, shared } from '../../../styles/theme';
 import AppText from '../../AppText';
+import Banner from '../../Banner';
 import PillButton from '../../PillButton';
 import PlanAlerts from '../PlanAlerts';
 import PlanNews from '../PlanNews';
@@ -13,14 +14,17 @@ const NOT_ABOUT_BUYING = ['unconfirmed', 'grace', 'lastTrialDay', 'paysForBoth']
 
 // The Paywall's foot: how the last attempt ended, the terms of the chosen plan, and the buttons.
 export default function CheckoutBar({ checkout, canBuy }) {
-    const busy = useApp((state) => state.plan.busy);
-    const now = useApp((state) => state.plan.now);
+    const plan = useApp((state) => state.plan);
+    const { busy, now, unlocked, entitlement } = plan;
 
     return (
         <View style={[shared.column, styles.bar]}>
             <PlanNews />
             {!busy && <PlanAlerts except={NOT_ABOUT_BUYING} outcome={checkout.outcome} />}
             <RequestOutcome {...checkout} />
+            {canBuy && unlocked && entitlement.plan === 'weekly' && (
+                <Banner tone="info" message={describeWeeklyAfterLifetime(plan)} />
+            )}
             {canBuy && (
                 <AppText variant="small" style={styles.terms}>
                     {describeTerms(checkout.chosen, now)}

@@ -1,13 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import {
-    describeNeed,
-    describeTrial,
-    describeWeeklyAfterLifetime,
-    TRIAL_USED,
-} from '../../../plans/offerWording';
+import { describePitch, describeTrial, TRIAL_USED } from '../../../plans/offerWording';
 import { useApp } from '../../../state/AppContext';
 import { palette, shared } from '../../../styles/theme';
-import Banner from '../../Banner';
 import Progress from '../../Progress';
 import LegalLinks from '../LegalLinks';
 import PlanNote from '../PlanNote';
@@ -34,7 +28,7 @@ export default function Offer({ blocked, heldPlan }) {
 
     return (
         <PlanSheet title="Go unlimited" foot={<CheckoutBar checkout={checkout} canBuy={canBuy} />}>
-            <PaywallPitch blocked={blocked} need={describeNeed(plan.quota, Boolean(heldPlan))} />
+            <PaywallPitch blocked={blocked} {...describePitch(plan.quota, blocked, heldPlan)} />
             <View style={[shared.column, styles.offer]}>
                 {checkout.loading && (
                     <View style={[shared.centred, styles.loading]}>
@@ -52,9 +46,6 @@ export default function Offer({ blocked, heldPlan }) {
                 )}
                 {startsTrial && <TrialTimeline steps={describeTrial(chosen, plan.now)} />}
                 {chosen?.trialUsed && <PlanNote text={TRIAL_USED} />}
-                {chosen && heldPlan && plan.entitlement.plan === 'weekly' && (
-                    <Banner tone="info" message={describeWeeklyAfterLifetime(plan)} />
-                )}
                 <LegalLinks />
             </View>
         </PlanSheet>

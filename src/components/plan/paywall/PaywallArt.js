@@ -1,9 +1,15 @@
-import { Image, StyleSheet, View } from 'react-native';
+import clamp from 'lodash/clamp';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { palette, shared } from '../../../styles/theme';
+import useRoom from '../useRoom';
 import BlockedPhoto from './BlockedPhoto';
 
 const MARK = require('../../../../assets/icons/mark.png');
-const PHOTO_ROOM = { width: 230, height: 144 };
+
+// The picture is this high on a phone, and takes up to twice that from what the rest leaves free.
+const HEIGHT = 176;
+const REST_OF_PAYWALL = 720;
+const MARGIN = 32;
 
 // Prints fanned out from the middle, the outermost first so that the middle one lies on top.
 const PRINTS = [
@@ -14,7 +20,8 @@ const PRINTS = [
     { place: 0, color: palette.raspberry },
 ];
 
-const fanned = (place) => [
+const fanned = (place, scale) => [
+    { scale },
     { translateX: place * 52 },
     { translateY: place * place * 5 },
     { rotate: `${place * 9}deg` },
@@ -23,11 +30,15 @@ const fanned = (place) => [
 
 // A hand of prints, each with its face hidden, or the `photo` that waits to be saved.
 export default function PaywallArt({ photo }) {
+    const height = clamp(useRoom() - REST_OF_PAYWALL, HEIGHT, 2 * HEIGHT);
+    const width = Math.min(useWindowDimensions().width, 2 * height);
+    const photoRoom = { width: width - 2 * MARGIN, height: height - MARGIN };
+
     return (
-        <View aria-hidden={!photo} style={[shared.centred, styles.stage]}>
+        <View aria-hidden={!photo} style={[shared.centred, styles.stage, { height }]}>
             <View style={styles.block} />
             {photo ? (
-                <BlockedPhoto photo={photo} room={PHOTO_ROOM} style={styles.frame} />
+                <BlockedPhoto photo={photo} room={photoRoom} style={styles.frame} />
             ) : (
                 PRINTS.map(({ place, color }) => (
                     <View
@@ -35,7 +46,7 @@ export default function PaywallArt({ photo }) {
                         style={[
                             styles.frame,
                             styles.print,
-                            { backgroundColor: color, transform: fanned(place) },
+                            { backgroundColor: color, transform: fanned(place, height / HEIGHT) },
                         ]}
                     >
                         <Image source={MARK} style={styles.portrait} />
@@ -47,7 +58,7 @@ export default function PaywallArt({ photo }) {
 }
 
 const styles = StyleSheet.create({
-    stage: { height: 176, overflow: 'hidden' },
+    stage: { overflow: 'hidden' },
     block: {
         position: 'absolute',
         left: -40,

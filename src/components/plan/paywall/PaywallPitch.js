@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { describeWaiting } from '../../../plans/offerWording';
 import { palette, shared } from '../../../styles/theme';
 import AppText from '../../AppText';
 import Icon from '../../Icon';
@@ -7,7 +6,6 @@ import useRoom from '../useRoom';
 import BlockedPhoto from './BlockedPhoto';
 import PaywallArt from './PaywallArt';
 
-const BENEFITS = ['Unlimited saves and shares', 'Whole batches saved in one go'];
 const THUMBNAIL = { width: 76, height: 56 };
 
 // With less height than these, the picture and the pitch would push the prices out of sight.
@@ -15,19 +13,22 @@ const ROOM_FOR_ART = 750;
 const ROOM_FOR_HEADLINE = 630;
 
 // What a plan gives, and why it is being offered. `blocked` is what waits to be saved, if anything.
-export default function PaywallPitch({ need, blocked }) {
+export default function PaywallPitch({ headline, need, benefits, blocked }) {
     const photo = blocked?.photo;
     const room = useRoom();
     const hasArt = room >= ROOM_FOR_ART;
     const hasHeadline = room >= ROOM_FOR_HEADLINE;
-    const headline = blocked ? describeWaiting(blocked) : 'No more counting saves';
 
     return (
         <View>
             {hasArt && <PaywallArt photo={photo} />}
             {blocked && !hasArt ? (
                 <View style={[styles.words, shared.row]}>
-                    {photo && <BlockedPhoto photo={photo} room={THUMBNAIL} />}
+                    {photo ? (
+                        <BlockedPhoto photo={photo} room={THUMBNAIL} />
+                    ) : (
+                        <Icon name="layers" size={36} color={palette.deepRaspberry} />
+                    )}
                     <View style={styles.shrinking}>
                         <AppText role="heading" variant="bold">
                             {headline}
@@ -47,9 +48,9 @@ export default function PaywallPitch({ need, blocked }) {
                     </AppText>
                 </View>
             )}
-            {hasHeadline && (
+            {hasHeadline && benefits && (
                 <View style={styles.words}>
-                    {BENEFITS.map((benefit) => (
+                    {benefits.map((benefit) => (
                         <View key={benefit} style={shared.row}>
                             <Icon name="check-circle" size={18} color={palette.deepRaspberry} />
                             <AppText style={styles.shrinking}>{benefit}</AppText>

@@ -1,9 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { fonts, palette, shared } from '../../../styles/theme';
 import AppText from '../../AppText';
 
 // The trial from today to its first charge, as dots on a line. `steps` are { when, what }.
 export default function TrialTimeline({ steps }) {
+    const dateColumn = { minWidth: 96 * useWindowDimensions().fontScale };
     const last = steps.length - 1;
     return (
         <View role="list" aria-label="How the trial works" style={styles.timeline}>
@@ -15,7 +16,7 @@ export default function TrialTimeline({ steps }) {
                         <View style={[styles.line, index < last && styles.drawn]} />
                     </View>
                     <View style={styles.words}>
-                        <AppText style={[styles.text, styles.when]}>{when}</AppText>
+                        <AppText style={[styles.text, styles.when, dateColumn]}>{when}</AppText>
                         <AppText style={styles.text}>{what}</AppText>
                     </View>
                 </View>
@@ -32,5 +33,5 @@ const styles = StyleSheet.create({
     drawn: { backgroundColor: palette.raspberry },
     words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, paddingVertical: 3 },
     text: { fontSize: 14 },
-    when: { minWidth: '39%', fontFamily: fonts.bold },
+    when: { fontFamily: fonts.bold },
 });
