@@ -9,6 +9,9 @@ const KEPT = picker.keepsLocation
     ? 'Place, date and camera are kept'
     : 'Date and camera are kept. Android usually removes the place';
 
+// On Export the switch never scrolls away, so larger text would leave no room for the photo.
+const MAX_TEXT_SCALE = 1.5;
+
 export default function MetadataSwitch({ value, onChange }) {
     return (
         <View style={shared.row}>
@@ -18,8 +21,12 @@ export default function MetadataSwitch({ value, onChange }) {
                 style={styles.words}
                 onPress={() => onChange(!value)}
             >
-                <AppText variant="bold">{LABEL}</AppText>
-                <AppText variant="small">{value ? REMOVED : KEPT}</AppText>
+                <AppText variant="bold" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+                    {LABEL}
+                </AppText>
+                <AppText variant="small" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+                    {value ? REMOVED : KEPT}
+                </AppText>
             </Pressable>
             <Switch
                 aria-label={LABEL}
