@@ -26,7 +26,7 @@ export default function Page({ title, subtitle, onBack, action, footer, children
                         role="heading"
                         variant="title"
                         numberOfLines={1}
-                        maxFontSizeMultiplier={1.2}
+                        maxFontSizeMultiplier={1.1}
                         style={[styles.title, subtitle && styles.smallTitle]}
                     >
                         {title}

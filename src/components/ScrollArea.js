@@ -8,13 +8,13 @@ const SLACK = 10;
 
 // A scroll view no taller than its content, with an arrow at its foot while there is more below.
 // A phone shows its scroll bar only once scrolling has begun.
-export default function ScrollArea(props) {
+export default function ScrollArea({ style, ...props }) {
     const [height, setHeight] = useState(0);
     const [contentHeight, setContentHeight] = useState(0);
     const [offset, setOffset] = useState(0);
 
     return (
-        <View style={styles.area}>
+        <View style={[styles.area, style]}>
             <ScrollView
                 onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
                 onContentSizeChange={(_, measured) => setContentHeight(measured)}

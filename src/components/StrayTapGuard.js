@@ -1,9 +1,10 @@
 import { createContext, useContext, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import input from '../api/input';
 import { shared } from '../styles/theme';
 
-// A change this soon after a touch began is taken to be its result.
-const RESULT_WITHIN_MS = 1000;
+// A change this soon after a touch began is taken to be its result. A busy device can take seconds.
+const RESULT_WITHIN_MS = 3000;
 
 // Longer than the gap in a double tap, and shorter than it takes to see a new control and choose it.
 const SHIELD_MS = 350;
@@ -63,7 +64,7 @@ export default function StrayTapGuard({ children }) {
 
     return (
         <View
-            style={[shared.fill, styles.clip]}
+            style={[shared.fill, input.clipped]}
             onStartShouldSetResponderCapture={noteStart}
             onMoveShouldSetResponderCapture={noteMove}
         >
@@ -84,7 +85,6 @@ export default function StrayTapGuard({ children }) {
 }
 
 const styles = StyleSheet.create({
-    clip: { overflow: 'hidden' },
     shield: {
         position: 'absolute',
         width: 2 * REACH,

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AccessBanner from '../components/AccessBanner';
@@ -29,6 +30,13 @@ export default function Export({ navigation, route }) {
         if (fromQueue && done === 'save') {
             notices.toast('Saved');
             finish();
+        }
+    });
+
+    // Android's Back waits for the delivery. `finish` does not: it runs before `isBusy` has cleared.
+    usePreventRemove(isBusy, ({ data: { action } }) => {
+        if (action.type === 'POP_TO') {
+            navigation.dispatch(action);
         }
     });
 

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { Image, ScrollView, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AccessBanner from '../components/AccessBanner';
 import AppText from '../components/AppText';
@@ -9,6 +9,7 @@ import HomeBackdrop from '../components/HomeBackdrop';
 import IconButton from '../components/IconButton';
 import PillButton from '../components/PillButton';
 import PlanLine from '../components/plan/PlanLine';
+import ScrollArea from '../components/ScrollArea';
 import { useActions, useApp } from '../state/AppContext';
 import { MAX_PHOTOS } from '../state/photos/createIntake';
 import { isSaved, isUnreadable } from '../state/photos/photo';
@@ -65,8 +66,7 @@ export default function Home({ navigation, route }) {
     }
 
     return (
-        <View style={shared.fill}>
-            <HomeBackdrop />
+        <View style={styles.home}>
             <View style={[shared.centred, styles.brand, { paddingTop: insets.top }]}>
                 <Image
                     aria-hidden
@@ -83,7 +83,8 @@ export default function Home({ navigation, route }) {
                     Face Blur
                 </AppText>
             </View>
-            <ScrollView
+            <HomeBackdrop />
+            <ScrollArea
                 style={styles.lower}
                 contentContainerStyle={[
                     shared.column,
@@ -113,7 +114,7 @@ export default function Home({ navigation, route }) {
                     />
                 )}
                 <PlanLine />
-            </ScrollView>
+            </ScrollArea>
             <IconButton
                 label="Settings"
                 icon="settings"
@@ -126,12 +127,14 @@ export default function Home({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-    brand: { height: '42%' },
+    home: { flex: 1, backgroundColor: palette.white },
+    // When room is short, the brand gives way before anything below it has to scroll.
+    brand: { height: '44%', minHeight: '26%', flexShrink: 100, zIndex: 1 },
     mark: { width: '100%', height: '80%', marginTop: -16, marginBottom: -36 },
     name: { color: palette.white, fontSize: 34 },
-    lower: { flex: 1, marginTop: 56 },
+    lower: { flexGrow: 1 },
     actions: { flexGrow: 1, justifyContent: 'center', maxWidth: 420 },
     centre: { textAlign: 'center' },
     add: { minHeight: 56, borderRadius: 28 },
-    settings: { position: 'absolute', right: 6 },
+    settings: { position: 'absolute', right: 6, zIndex: 1 },
 });

@@ -87,7 +87,9 @@ export async function choose(option) {
         await until(() => button(option));
         await pause(400);
         await press(option);
-        await until(() => expect(screen.queryByRole('button', { name: option })).toBeNull());
+        await until(() =>
+            expect(screen.queryByRole('button', { name: option })).not.toBeOnTheScreen(),
+        );
     }
     await pause();
 }

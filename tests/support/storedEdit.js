@@ -4,6 +4,16 @@ const { chunk, mapValues } = require('lodash');
 
 const POINT_STEPS = 4000;
 
+function pack(points) {
+    const fractions = points.flatMap(({ x, y }) => [x, y]);
+    const steps = fractions.map((fraction) => Math.round(fraction * POINT_STEPS));
+    if (steps.some((count, index) => count / POINT_STEPS !== fractions[index])) {
+        return fractions;
+    }
+    const digits = steps.map((count) => count.toString(16).padStart(3, '0'));
+    return Buffer.from(digits.join(''), 'hex').toString('base64');
+}
+
 function unpack(packed) {
     if (Array.isArray(packed)) {
         return chunk(packed, 2).map(([x, y]) => ({ x, y }));
@@ -52,7 +62,7 @@ async function reopenWith(app, faces, regions = []) {
             points: region.points && `line-${index}`,
         })),
         lines: regions.flatMap(({ points }, index) =>
-            points ? { id: `line-${index}`, packed: points.flatMap(({ x, y }) => [x, y]) } : [],
+            points ? { id: `line-${index}`, packed: pack(points) } : [],
         ),
         dismissed: [],
         undoStack: [],

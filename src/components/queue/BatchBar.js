@@ -8,6 +8,7 @@ import AccessBanner from '../AccessBanner';
 import PillButton from '../PillButton';
 import SavesLeft from '../plan/SavesLeft';
 import Progress from '../Progress';
+import ScrollArea from '../ScrollArea';
 import BatchSummary from './BatchSummary';
 
 // The foot of the Batch Queue: the button that starts a run, the run's progress, and how it ended.
@@ -30,10 +31,12 @@ export default function BatchBar({ photos, onSaveAll, onFinish }) {
         : photos.every((photo) => isSaved(photo) || isUnreadable(photo));
     return (
         <View style={[shared.column, styles.bar]}>
-            {run?.end === 'denied' && <AccessBanner need="save" onAllowed={batch.close} />}
-            {run && run.end !== 'denied' && <BatchSummary photos={photos} end={run.end} />}
-            {/* The costs are not worked out again for each change made in the Editor. */}
-            <SavesLeft edits={isFocused ? batchCosts(photos) : []} />
+            <ScrollArea style={styles.notes} contentContainerStyle={styles.spaced}>
+                {run?.end === 'denied' && <AccessBanner need="save" onAllowed={batch.close} />}
+                {run && run.end !== 'denied' && <BatchSummary photos={photos} end={run.end} />}
+                {/* The costs are not worked out again for each change made in the Editor. */}
+                <SavesLeft edits={isFocused ? batchCosts(photos) : []} />
+            </ScrollArea>
             {isOver ? (
                 <PillButton label="Finish" onPress={onFinish} />
             ) : (
@@ -45,5 +48,7 @@ export default function BatchBar({ photos, onSaveAll, onFinish }) {
 
 const styles = StyleSheet.create({
     bar: { padding: 10, gap: 8 },
+    notes: { maxHeight: 170 },
+    spaced: { gap: 8 },
     progress: { justifyContent: 'space-between' },
 });

@@ -143,6 +143,15 @@ test('a cancelled share sheet shows no tick and costs nothing', async ({ app, pa
     expect(downloads).toEqual([]);
 });
 
+test('the metadata switch stays in sight on a small phone', async ({ app, page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await app.open(await card().jpeg().toBuffer());
+    await app.save();
+    await expect(app.button('Finish')).toBeVisible();
+    const toggle = page.getByRole('switch', { name: 'Remove location & metadata' });
+    await expect(toggle).toBeInViewport({ ratio: 1 });
+});
+
 test('no copy remains after a save, a share, Clear or a relaunch', async ({ app, page }) => {
     const file = withCameraTags(await card().webp().toBuffer());
     for (const way of ['Save to Photos', 'Share']) {

@@ -19,7 +19,9 @@ import {
 import { chequers, LEFT, middleOf, perform, RIGHT, statesIn, storedPhotos } from './steps';
 
 const bannerGone = () =>
-    until(() => expect(screen.queryByRole('button', { name: 'Open Settings' })).toBeNull());
+    until(() =>
+        expect(screen.queryByRole('button', { name: 'Open Settings' })).not.toBeOnTheScreen(),
+    );
 
 beforeEach(launch);
 
