@@ -61,7 +61,8 @@ export default {
         ),
 
     // Calls back with the pointer's place in the view, and a zoom factor or a distance to pan.
-    onWheel: (view, listener) =>
+    // With a `scrollAxis` of 'dx' or 'dy', the plain wheel pans that way in place of zooming.
+    onWheel: (view, scrollAxis, listener) =>
         listen(view, 'wheel', (event) => {
             event.preventDefault();
             const { left, top } = view.getBoundingClientRect();
@@ -69,10 +70,12 @@ export default {
             const [dx, dy] = [event.deltaX * unit, event.deltaY * unit];
             const at = { x: event.clientX - left, y: event.clientY - top };
             if (event.shiftKey || Math.abs(dx) > Math.abs(dy)) {
-                listener({ at, factor: 1, dx: -dx, dy: -dy });
+                listener({ at, dx: -dx, dy: -dy });
+            } else if (scrollAxis && !event.ctrlKey) {
+                listener({ at, [scrollAxis]: -dy });
             } else {
                 // A trackpad's pinch arrives as small steps with Control held.
-                listener({ at, factor: Math.exp(-dy / (event.ctrlKey ? 100 : 400)), dx: 0, dy: 0 });
+                listener({ at, factor: Math.exp(-dy / (event.ctrlKey ? 100 : 400)) });
             }
         }),
 };

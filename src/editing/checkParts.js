@@ -5,8 +5,8 @@ import { closestScale, fitView, openingView } from './viewport';
 
 // "Check for missed faces" shows the photo part by part. These are the parts.
 
-// The smallest face is shown this many points wide, which is enough to tell that it is a face.
-const JUDGED_WIDTH = 30;
+// The smallest face that was found is shown this many points wide. A missed one may be half that.
+const JUDGED_WIDTH = 40;
 const LEAST_ZOOM = 1.8;
 
 // Neighbouring parts share this much of the stage, so a face on their border is whole in one of them.

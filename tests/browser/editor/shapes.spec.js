@@ -110,6 +110,9 @@ test("a long screenshot can be read when it opens, and to its end in Export's pr
     await expect.poll(readScreen).toContain('Account number 102');
 
     await app.drag({ x: 280, y: 200 }, { x: 340, y: 260 });
+    await app.page.mouse.move(200, 400);
+    await app.page.mouse.wheel(0, 2000);
+    await expect.poll(readScreen).toContain('Account number 120');
     await chooseBars(app);
     await app.press('Done');
     await expect.poll(readScreen).toContain('Account number 102');

@@ -1,4 +1,3 @@
-import debounce from 'lodash/debounce';
 import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -15,8 +14,7 @@ import AccessLayer from '../access/AccessLayer';
 import drawStage from './drawStage';
 import useScene from './useScene';
 import useStageGesture from './useStageGesture';
-
-const WHEEL_REST_MS = 120;
+import useWheel from './useWheel';
 
 // A shared value that follows `value`, for the UI thread to read.
 function useLive(value) {
@@ -27,7 +25,7 @@ function useLive(value) {
 
 // The photo with its covers and outlines, and everything that fingers do to it.
 export default function Stage({ photo, source, camera, editor, showsOriginal, onError }) {
-    const { stage, liveView, liveTouch, nudge, settle } = camera;
+    const { stage, liveView, liveTouch, settle } = camera;
     const { edit, mode, selectedId, offer } = editor;
     const hasToast = useApp((state) => state.toast !== null);
     const surface = useRef(null);
@@ -68,14 +66,7 @@ export default function Stage({ photo, source, camera, editor, showsOriginal, on
     // A finger that is still down when the stage goes is never heard lifting.
     useEffect(() => () => liveTouch.set(IDLE), [liveTouch]);
 
-    useEffect(() => {
-        const rest = debounce(settle, WHEEL_REST_MS);
-        return input.onWheel(surface.current, (step) => {
-            if (liveTouch.get().phase === 'idle') {
-                rest(nudge(step));
-            }
-        });
-    }, [liveTouch, nudge, settle]);
+    useWheel(surface, camera);
 
     const watch = useMemo(
         () => [liveScene, liveView, liveTouch, finishedDraft, liveTools, liveControls, liveEdit],

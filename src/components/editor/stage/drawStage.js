@@ -9,6 +9,18 @@ import { drawFaces, drawOffer, drawShapeOutline } from './drawOutlines';
 import drawScrollBars from './drawScrollBars';
 import createPens from './pens';
 
+// More outlines than this would bury the photo.
+const MOST_OUTLINED = 20;
+
+// The rectangles and ovals that get a line round them. A stroke's would cost too much in every frame.
+function outlinedShapes({ mode, regions, draft, selectedId }) {
+    const showsAll = mode === 'brush' && regions.length <= MOST_OUTLINED;
+    return regions
+        .filter(({ id }) => id !== draft?.id && (showsAll || id === selectedId))
+        .concat(draft ?? [])
+        .filter((shape) => canTurn(shape));
+}
+
 // One frame of the Editor, in points. Nothing drawn here but the covers reaches an export.
 export default function drawStage(canvas, frame) {
     const { scene, view, stage, touch, draft, adjustable, offer } = frame;
@@ -21,16 +33,14 @@ export default function drawStage(canvas, frame) {
     }
     const cover =
         draft && regionCover({ styleOverride: frame.brushStyle, ...draft }, frame.globalStyle);
-    const selected = draft ?? frame.regions.find((region) => region.id === frame.selectedId);
 
     scoped((own) => {
         const pens = createPens(own);
         const drawAt = (anyView) => {
             drawPhoto(canvas, scene, cover, anyView);
-            // The line round a long stroke costs too much to work out in every frame.
-            if (selected && canTurn(selected)) {
-                drawShapeOutline(canvas, pens, selected, anyView);
-            }
+            outlinedShapes(frame).forEach((shape) =>
+                drawShapeOutline(canvas, pens, shape, anyView),
+            );
         };
         drawAt(view);
         if (frame.mode !== 'check') {
