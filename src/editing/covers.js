@@ -6,8 +6,8 @@ import { fillOf } from './strength';
 // A cover is what gets drawn: a shape with its `style` and `isFace`. One whose fade would reach
 // Visible faces lists their shapes in `keepOff`.
 
-// A slanted or curved edge is smoothed this many pixels outside the shape, so that every pixel inside
-// is fully covered.
+// A slanted or curved edge is smoothed up to this many pixels outside the shape, so that every pixel
+// inside is fully covered.
 export const EDGE = 1.5;
 
 // A fade's width, as a share of its shape's thickness.

@@ -1,9 +1,14 @@
 'worklet';
 import { Skia, StrokeCap, StrokeJoin } from '@shopify/react-native-skia';
 import { scoped } from '../../api/skia';
-import { EDGE } from '../../editing/covers';
 import { cornersOf, roundOut } from '../../editing/geometry';
 import { extentOf, fillsExtent, outlineOf } from '../../editing/shapes';
+
+// A pixel whose centre is inside a shape reaches up to half its diagonal beyond, rounded up here.
+const HALF_DIAGONAL = 0.8;
+
+// A line's round ends and joins are drawn as chords, which fall short by up to this many pixels.
+const CURVE_ERROR = 0.7;
 
 // In a browser this is several times as fast as the builder's own addPoly.
 function addLine(builder, points) {
@@ -40,11 +45,14 @@ export function boxOutline(rect, angle) {
     return { points: cornersOf(rect, angle), width: 0 };
 }
 
-// The outline that is filled to hide a shape. It takes in the whole of every pixel inside.
-export function coveredOutline(shape, edge) {
-    return fillsExtent(shape)
-        ? boxOutline(roundOut(extentOf(shape)))
-        : outlineOf(shape, edge ?? EDGE);
+// The outline that is filled to hide a shape, which takes in the whole of every pixel inside it. `inset`
+// pulls a smoothed edge back by that many pixels.
+export function coveredOutline(shape, inset = 0) {
+    if (fillsExtent(shape)) {
+        return boxOutline(roundOut(extentOf(shape)));
+    }
+    const { points, width } = outlineOf(shape, HALF_DIAGONAL - inset);
+    return { points, width: width && width + 2 * CURVE_ERROR };
 }
 
 export function fillOutlines(pen, outlines, ink) {
