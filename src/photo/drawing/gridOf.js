@@ -27,5 +27,5 @@ export default function gridOf({ type, bounds, angle, cell: wanted }, size) {
 
     // A block is always whole. A blur keeps to its region, so that the surroundings do not tint it.
     const crop = type === 'pixelate' ? area : atLeast(rectAround(centre, part.w, part.h), cell);
-    return { width, height, area, crop, angle };
+    return { width, height, cell, area, crop, angle };
 }

@@ -96,6 +96,20 @@ test('a pixelate block is the average of its pixels', () => {
     }
 });
 
+test('cells of any size turn a fine pattern into an even grey', () => {
+    const size = { width: 300, height: 200 };
+    for (const square of [1, 2]) {
+        const photo = imageOf(size, (x, y) =>
+            checks(Math.floor(x / square), Math.floor(y / square)),
+        );
+        for (const h of range(30, 200, 3)) {
+            const { at } = covered(photo, [rect({ x: 0, y: 0, w: 300, h }, 'blur', 3)]);
+            const greys = range(30, 270).map((x) => Math.abs(at(x, h >> 1)[0] - 128));
+            expect([square, h, Math.max(...greys) < 16]).toEqual([square, h, true]);
+        }
+    }
+});
+
 test('a blur keeps nothing that is finer than its cells', () => {
     const size = { width: 300, height: 300 };
     const cover = rect({ x: 0, y: 0, w: 300, h: 300 }, 'blur', 5);
