@@ -59,11 +59,13 @@ export const hasOrAwaits = ({ active, plan, pendingPlan }, planId) =>
 export const awaitsStore = ({ status, entitlement, unanswered }) =>
     status === 'unconfirmed' || Boolean(entitlement.pendingPlan || unanswered);
 
+export const isInGoodStanding = (status) => ['trial', 'renewing', 'lifetime'].includes(status);
+
 // Whether a plan was bought between two states, each { entitlement, status }.
 export function isNewPlan(before, after) {
     return after.status === 'lifetime'
         ? before.entitlement.plan !== 'lifetime'
-        : before.status === 'free' && ['trial', 'renewing'].includes(after.status);
+        : before.status === 'free' && isInGoodStanding(after.status);
 }
 
 // What last happened to a plan. That a cancelled one has run out is known without the store, and

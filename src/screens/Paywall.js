@@ -29,10 +29,9 @@ export default function Paywall({ navigation, route }) {
     const photo = useApp(photoById(waiting?.photoId));
     const blocked = waiting && { photo, count: waiting.count };
 
-    const hasWeekly = useApp(
-        ({ plan }) => plan.entitlement.plan === 'weekly' && plan.status !== 'free',
-    );
-    const [isUpgrading, setUpgrading] = useState(hasWeekly && !blocked);
+    const unlocked = useApp((state) => state.plan.unlocked);
+    const [isUpgrading, setUpgrading] = useState(unlocked && !blocked);
+    const [wantsPlans, setWantsPlans] = useState(false);
     const view = useApp((state) => viewFor(state.plan, isUpgrading));
     if (isUpgrading && view === 'offer') {
         setUpgrading(false);
@@ -59,8 +58,8 @@ export default function Paywall({ navigation, route }) {
     if (shown === 'cancelWeekly') {
         return <CancelWeeklyNotice />;
     }
-    if (shown === 'unconfirmed') {
-        return <UnconfirmedNotice blocked={blocked} />;
+    if (shown === 'unconfirmed' && !wantsPlans) {
+        return <UnconfirmedNotice blocked={blocked} onSeePlans={() => setWantsPlans(true)} />;
     }
     return <Offer blocked={blocked} heldPlan={shown === 'upgrade' ? 'weekly' : null} />;
 }

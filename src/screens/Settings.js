@@ -9,6 +9,7 @@ import PrivacyStatement from '../components/plan/PrivacyStatement';
 import StylePicker from '../components/StylePicker';
 import { useActions, useApp } from '../state/AppContext';
 import { shared } from '../styles/theme';
+import reportError from '../utilities/reportError';
 
 export default function Settings({ navigation }) {
     const settings = useApp((state) => state.settings);
@@ -23,7 +24,10 @@ export default function Settings({ navigation }) {
     const clearTemporaryFiles = () =>
         actions.clearTemporaryFiles().then(
             () => actions.notices.toast('Temporary files cleared'),
-            () => actions.notices.toast("Couldn't clear the temporary files"),
+            (error) => {
+                reportError(error, 'clearing temporary files');
+                actions.notices.toast("Couldn't clear the temporary files");
+            },
         );
 
     return (
@@ -55,6 +59,11 @@ export default function Settings({ navigation }) {
                         onPress={clearTemporaryFiles}
                     />
                 </View>
+                <PillButton
+                    kind="plain"
+                    label="Licences"
+                    onPress={() => navigation.navigate('Legal', { page: 'licences' })}
+                />
             </ScrollView>
         </Page>
     );

@@ -36,7 +36,7 @@ export default function PlanAlerts({ except = [], outcome }) {
     });
     const manage = { actionLabel: 'Manage', onAction: actions.plan.manage };
     const banners = {
-        unconfirmed: asking('Retry', actions.plan.confirm),
+        unconfirmed: asking('Retry', actions.plan.checkPlan),
         unanswered: asking('Check again', actions.plan.checkPurchase),
         grace: manage,
         lastTrialDay: { tone: 'info', ...manage },

@@ -75,6 +75,13 @@ export default function createEntitlement(plan, notices, news) {
         }
     }
 
+    function confirmPurchase() {
+        if (!plan.get().justBought) {
+            plan.set({ justBought: true });
+            notices.toast(describePurchase(plan.get()));
+        }
+    }
+
     // Every answer comes through here, so a purchase is confirmed however late it arrives.
     async function take(answer) {
         if (!isEntitlement(answer)) {
@@ -89,8 +96,7 @@ export default function createEntitlement(plan, notices, news) {
             plan.set({ unanswered: null });
         }
         if (isNewPlan(before, plan.get())) {
-            plan.set({ justBought: true });
-            notices.toast(describePurchase(plan.get()));
+            confirmPurchase();
         }
         if (!stopped && [before.entitlement, answer].some(worthKeeping)) {
             await notices.persist(entitlementRecord, judged);
@@ -129,6 +135,7 @@ export default function createEntitlement(plan, notices, news) {
         refresh,
         review,
         take,
+        confirmPurchase,
 
         // Brings `now` up to date. A device that slept can be past the alarm without its ringing.
         updateTime() {

@@ -1,6 +1,6 @@
 import pTimeout from 'p-timeout';
 import BillingService from '../../api/BillingService';
-import { hasOrAwaits } from '../../plans/entitlement';
+import { hasOrAwaits, isInGoodStanding } from '../../plans/entitlement';
 import {
     describeMissedPurchase,
     describeStatus,
@@ -78,9 +78,15 @@ export default function createShop(plan, notices, entitlement) {
         if (plan.get().unanswered) {
             return 'unanswered';
         }
-        const sale = outcomeOf(BillingService.purchase(planId), () =>
-            purchaseOutcome(planId, 'unavailable'),
-        );
+        const sale = outcomeOf(BillingService.purchase(planId), () => {
+            const outcome = purchaseOutcome(planId, 'unavailable');
+
+            // After an unconfirmed plan, the answer alone does not tell a sale from a renewal.
+            if (outcome === 'done' && isInGoodStanding(plan.get().status)) {
+                entitlement.confirmPurchase();
+            }
+            return outcome;
+        });
         return pTimeout(sale, PURCHASE_TIMEOUT, () => stopWaitingFor(sale, planId));
     }
 
@@ -118,7 +124,7 @@ export default function createShop(plan, notices, entitlement) {
         getCharges: () => inTime(BillingService.getCharges()),
         purchase: oneAtATime(purchase),
         checkPurchase: oneAtATime(checkPurchase),
-        confirm: oneAtATime(async () => ((await entitlement.refresh()) ? 'done' : 'unavailable')),
+        checkPlan: oneAtATime(async () => ((await entitlement.refresh()) ? 'done' : 'unavailable')),
         restore: oneAtATime(() => outcomeOf(inTime(BillingService.restore()), restored)),
         cancel: oneAtATime(() => outcomeOf(inTime(BillingService.cancelSubscription()), cancelled)),
         resume: oneAtATime(() =>

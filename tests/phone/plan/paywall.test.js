@@ -165,19 +165,6 @@ test('a purchase approved while the Terms are open resumes the save once they ar
     expect(device.saved).toHaveLength(1);
 });
 
-test('a purchase that ends after Close is kept, and saves nothing unasked', async () => {
-    await blockedAt('Save to Photos');
-    await atStore('setMode', 'slow');
-    await buy('Lifetime');
-    await press('Close');
-    await paywallGone();
-    await atStore('setMode', 'normal');
-    await see(/^Lifetime is yours/);
-    expect(device.saved).toHaveLength(0);
-    await press('Save to Photos');
-    await findText('Saved');
-});
-
 test('a double tap on Close leaves one screen, and keeps the edit', async () => {
     await blockedAt('Save to Photos');
     const close = button('Close');

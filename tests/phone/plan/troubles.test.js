@@ -1,4 +1,5 @@
 // What the screens do when the store is slow, out of reach, waiting for someone, or not paid.
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { formatDate } from '../../../src/plans/dates';
 import BillingService from '../../../src/api/BillingService';
@@ -17,6 +18,14 @@ import {
     subscribe,
 } from './steps';
 
+async function closeDuringPurchase() {
+    await blockedAt('Save to Photos');
+    await atStore('setMode', 'slow');
+    await buy('Lifetime');
+    await press('Close');
+    await paywallGone();
+}
+
 // Ends in Settings.
 async function orderLifetime() {
     await launchWithSavesUsed(0);
@@ -29,12 +38,17 @@ async function orderLifetime() {
     await paywallGone();
 }
 
+test('a purchase that ends after Close is kept, and saves nothing unasked', async () => {
+    await closeDuringPurchase();
+    await atStore('setMode', 'normal');
+    await see(/^Lifetime is yours/);
+    expect(device.saved).toHaveLength(0);
+    await press('Save to Photos');
+    await findText('Saved');
+});
+
 test('a slow purchase that fails after Close is reported', async () => {
-    await blockedAt('Save to Photos');
-    await atStore('setMode', 'slow');
-    await buy('Lifetime');
-    await press('Close');
-    await paywallGone();
+    await closeDuringPurchase();
     await atStore('setMode', 'unavailable');
     await findText(/^Your purchase didn't finish/);
     expect([await charges(), device.saved]).toEqual([[], []]);
@@ -122,4 +136,18 @@ test('a cancellation that does not reach the store says so, and is not shown as 
     await atStore('setMode', 'normal');
     await press('Retry');
     await findText(/^Cancelled\. You keep unlimited saves until/);
+});
+
+test('a plan that the store has lost for good can be bought again', async () => {
+    await launchWithSavesUsed(3);
+    await subscribe('Weekly');
+    await AsyncStorage.setItem('localStore', '{"version":2,"da');
+    await atStore('passTime', 3 * DAY);
+    await findText("Couldn't confirm your renewal.");
+    await press('Settings');
+    await press('Upgrade');
+    await press('See plans');
+    await buy('Weekly');
+    await findText(/^Free trial started/);
+    await findText(/^Trial ends on/);
 });
