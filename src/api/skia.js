@@ -22,7 +22,8 @@ export function scoped(work) {
             return object;
         });
     } finally {
-        owned.forEach((object) => object.dispose());
+        // A phone's mask filter has no dispose.
+        owned.forEach((object) => object.dispose?.());
     }
 }
 

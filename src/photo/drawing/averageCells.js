@@ -36,7 +36,7 @@ function sumCells(pixels, grid, across) {
     let at = 0;
     for (let y = 0; y < grid.height * across; y++) {
         for (let column = 0; column < grid.width; column++) {
-            const cell = (Math.floor(y / down) * grid.width + column) * 4;
+            const cell = (Math.floor(y / across) * grid.width + column) * 4;
             for (let byte = 0; byte < across * 4; byte++) {
                 sums[cell + (byte & 3)] += pixels[at];
                 total[byte & 3] += pixels[at++];
