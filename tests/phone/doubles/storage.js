@@ -1,7 +1,7 @@
 // AsyncStorage's own mock, with the limits of the SQLite database that holds it on Android.
 import mockStorage from '@react-native-async-storage/async-storage/jest/async-storage-mock';
 import sum from 'lodash/sum';
-import { platform } from './files/device';
+import { device, platform } from './files/device';
 
 // The default of android/config.gradle.
 const DATABASE_BYTES = 6 * 1024 * 1024;
@@ -21,7 +21,8 @@ mockStorage.multiSet = async (rows) => {
             throw new Error('database or disk is full (code 13 SQLITE_FULL)');
         }
     }
-    return multiSet(rows);
+    await multiSet(rows);
+    device.onDiskChange();
 };
 
 mockStorage.multiGet = async (keys) => {

@@ -24,6 +24,8 @@ const fresh = () => ({
     // { name, bytes } for each photo in the library, and { name, bytes, uri } for each one shared.
     saved: [],
     shared: [],
+    // The library takes a photo once what this returns has settled.
+    beforeSave: () => {},
     // The share sheet closes when this settles.
     sheet: Promise.resolve(),
     settingsOpened: 0,
@@ -36,7 +38,7 @@ const fresh = () => ({
     // Native images and contexts that have not been released, and the largest decode in pixels.
     unreleased: 0,
     largestDecode: 0,
-    // Called after each change to the disk.
+    // Called after each change to the app's files, its storage or the library.
     onDiskChange: () => {},
 });
 

@@ -82,7 +82,9 @@ export const mediaLibrary = {
             if (device.libraryError || !['.jpg', '.jpeg', '.png'].includes(extname(uri))) {
                 throw device.libraryError ?? new Error('Unsupported asset type');
             }
+            await device.beforeSave();
             device.saved.push(fileAt(uri));
+            device.onDiskChange();
             return { id: String(device.saved.length) };
         },
     },
