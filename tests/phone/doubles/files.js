@@ -3,7 +3,7 @@ import { device, resetDevice } from './files/device';
 import * as mockFileSystem from './files/fileSystem';
 import * as mockManipulator from './files/manipulator';
 import * as mockSystem from './files/systemSheets';
-import { decodeAsNativeSkia } from './files/nativeSkia';
+import { decodeAsNativeSkia, keepOnlyNativeMethods } from './files/nativeSkia';
 
 jest.mock('expo-file-system', () => mockFileSystem);
 jest.mock('expo-image-manipulator', () => mockManipulator);
@@ -34,6 +34,7 @@ globalThis.setTimeout = (callback, delay, ...values) => {
 };
 
 beforeAll(() => decodeAsNativeSkia(require('@shopify/react-native-skia').Skia));
+beforeAll(keepOnlyNativeMethods);
 beforeEach(resetDevice);
 afterAll(() => device.purge(''));
 

@@ -1,3 +1,15 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { parse } from 'node:path';
+import { difference, intersection, last } from 'lodash';
+
+const SKIA = '@shopify/react-native-skia';
+
+// The browser build calls these on itself.
+const INTERNAL_METHODS = ['constructor', 'asPath', 'preMultiply', 'postMultiply'];
+
+const namesIn = (folder) =>
+    readdirSync(`node_modules/${SKIA}/${folder}`).map((file) => parse(file).name);
+
 // Jest's Skia is the browser build, whose surfaces convert to sRGB. On a phone they have no colour
 // space, so an RGB picture's values pass through. Hiding its profile from the decoder does the same.
 function withoutRgbProfile(bytes) {
@@ -31,4 +43,18 @@ export function decodeAsNativeSkia(Skia) {
         }
         return image;
     };
+}
+
+// Takes from the browser build each method that the C++ of the same name does not export. A mask
+// filter, for one, has no dispose on a phone.
+export function keepOnlyNativeMethods() {
+    for (const name of intersection(namesIn('cpp/api'), namesIn('lib/module/skia/web'))) {
+        const header = readFileSync(`node_modules/${SKIA}/cpp/api/${name}.h`, 'utf8');
+        const exported = [...header.matchAll(/JSI_EXPORT_FUNC\(\s*\w+,\s*(\w+)/g)].map(last);
+        const { prototype } = require(`${SKIA}/lib/module/skia/web/${name}`)[name] ?? class {};
+        const methods = [...Object.getOwnPropertyNames(prototype), 'dispose'];
+        for (const method of difference(methods, exported, INTERNAL_METHODS)) {
+            Object.defineProperty(prototype, method, { value: undefined });
+        }
+    }
 }
