@@ -111,6 +111,7 @@ function noticeOf(folder) {
 // Licence files are wrapped for a terminal, which reads badly on a phone.
 const paragraphsOf = (text) =>
     text
+        .replace(/^\/\//gm, '')
         .split(/\n\s*\n/)
         .map((paragraph) =>
             paragraph
