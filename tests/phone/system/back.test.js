@@ -16,15 +16,14 @@ const arriveAt = (name) => until(() => screen.getAllByRole('heading', { name }))
 const buttonGone = (name) =>
     until(() => expect(screen.queryByRole('button', { name })).not.toBeOnTheScreen());
 
-const takesTouches = (view) =>
-    !view || (view.props.pointerEvents !== 'none' && takesTouches(view.parent));
+// Android's action sheet ignores Back while it slides in.
+const isSliding = (view) => view.instance?.state?.isAnimating ?? isSliding(view.parent);
 
-// The sheet ignores Back, and touches, while it slides in.
 async function dismissQuestion(cancel) {
     if (!isAndroid) {
         return choose(cancel);
     }
-    await until(() => expect(takesTouches(button(cancel))).toBe(true));
+    await until(() => expect(isSliding(button(cancel))).toBe(false));
     await pressSystemBack();
     await buttonGone(cancel);
 }

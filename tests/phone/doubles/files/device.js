@@ -6,7 +6,7 @@ import { pathToFileURL } from 'node:url';
 
 export const CACHE = join(tmpdir(), `face-blur-${randomUUID()}`);
 
-export const platform = () => require('react-native').Platform.OS;
+export const platform = () => process.env.EXPO_OS;
 
 // What tests steer and read. Everything returns to these values before each test.
 const fresh = () => ({

@@ -79,8 +79,8 @@ class Context extends SharedObject {
     }
 
     async renderAsync() {
-        await startOnSharedThread();
-        return new ImageRef(await this.held);
+        const [bitmap] = await Promise.all([this.held, startOnSharedThread()]);
+        return new ImageRef(bitmap);
     }
 }
 

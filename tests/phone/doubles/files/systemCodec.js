@@ -5,7 +5,8 @@ import { crc32, deflateSync } from 'node:zlib';
 import once from 'lodash/once';
 import { platform } from './device';
 
-const sharp = (...values) => require('sharp')(...values);
+const loadSharp = once(() => require('sharp'));
+const sharp = (...values) => loadSharp()(...values);
 
 export const sharpOf = ({ data, width, height }) =>
     sharp(data, { raw: { width, height, channels: 4 }, limitInputPixels: false });
