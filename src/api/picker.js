@@ -70,7 +70,7 @@ const picker = {
 
     // What was picked while Android had destroyed the app. The copies are made during this call.
     async takePending() {
-        return picksOf(await getPendingResultAsync().catch(() => null));
+        return picksOf(await getPendingResultAsync());
     },
 };
 
