@@ -1,6 +1,7 @@
 'worklet';
 import {
     AlphaType,
+    BlendMode,
     ColorType,
     FilterMode,
     MipmapMode,
@@ -60,21 +61,30 @@ export function placement({ width, height }, { x, y, w, h }, angle = 0) {
     };
 }
 
-// A paint that places an image so, and repeats its edge beyond. A smooth one shrinks by way of halved
+// A shader that places an image so, and repeats its edge beyond. A smooth one shrinks by way of halved
 // copies, which Skia makes once for each image, so it skips no pixel.
-export function imagePaint({ image, area, angle, isSmooth }) {
-    return scoped((own) => {
-        const { a, b, c, d, e, f } = placement(sizeOf(image), area, angle);
-        const matrix = own(Skia.Matrix([a, c, e, b, d, f, 0, 0, 1]));
-        const shader = image.makeShaderOptions(
+function imageShader({ image, area, angle, isSmooth }) {
+    const { a, b, c, d, e, f } = placement(sizeOf(image), area, angle);
+    return scoped((own) =>
+        image.makeShaderOptions(
             TileMode.Clamp,
             TileMode.Clamp,
             isSmooth ? FilterMode.Linear : FilterMode.Nearest,
             isSmooth ? MipmapMode.Nearest : MipmapMode.None,
-            matrix,
-        );
+            own(Skia.Matrix([a, c, e, b, d, f, 0, 0, 1])),
+        ),
+    );
+}
+
+// A paint of a placed image. With a `stencil`, placed in the same way, it shows only where that is opaque.
+export function imagePaint(placed, stencil) {
+    return scoped((own) => {
+        let shader = own(imageShader(placed));
+        if (stencil) {
+            shader = own(Skia.Shader.MakeBlend(BlendMode.SrcIn, own(imageShader(stencil)), shader));
+        }
         const paint = Skia.Paint();
-        paint.setShader(own(shader));
+        paint.setShader(shader);
         return paint;
     });
 }

@@ -7,6 +7,7 @@ import { join } from '../../editing/groups';
 import { inPaintingOrder, patchesOfGroup } from '../../editing/patches';
 import { masksOf, readAreaOf } from './drawCovers';
 import drawEmoji from './drawEmoji';
+import fillLive from './fillLive';
 import inkFor from './inkFor';
 import { fillShapes } from './paths';
 
@@ -40,9 +41,10 @@ export default function drawDraft(canvas, source, groups, draft) {
         } else if (isCutOut(patch)) {
             fillShapes(pen, patch.covers, HARD_ERASER);
         } else {
-            scoped((own) =>
-                fillShapes(pen, patch.covers, inkFor(own, source, patch, masksOf(patch, patches))),
-            );
+            scoped((own) => {
+                const ink = inkFor(own, source, patch, masksOf(patch, patches));
+                fillLive(canvas, source, patch, ink, { draft, slot: fresh.indexOf(patch) });
+            });
         }
     }
     canvas.restoreToCount(depth);

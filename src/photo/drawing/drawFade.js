@@ -5,7 +5,7 @@ import skiaPen, { ERASER } from '../../api/skiaPen';
 import { EDGE, fadeOf } from '../../editing/covers';
 import { intersect, rectOf, roundOut } from '../../editing/geometry';
 import { outlineOf } from '../../editing/shapes';
-import { boxOutline, fillOutlines, pathFrom } from './paths';
+import { fillOutlines, pathFrom } from './paths';
 import { frameOn, paintImage } from './pictures';
 
 // A fade is smooth, so it is painted small and stretched: this many pixels across its width, and at
@@ -51,6 +51,17 @@ function drawSoftShapes(canvas, covers) {
     }
 }
 
+// Outlines around all of a cover's fade. A polygon's inside is left out, by an outline that runs the
+// other way, since the opaque fill would only paint over it.
+function fadeOutlines(cover) {
+    const outer = outlineOf(cover, EDGE + fadeOf(cover));
+    if (outer.width) {
+        return [outer];
+    }
+    const corners = outlineOf(cover).points.filter((_, index) => index % 4 === 0);
+    return [outer, { points: corners.reverse(), width: 0 }];
+}
+
 // Carries a patch's ink on beyond its outlines, ever more transparent, and not onto Visible faces.
 // This is only for looks: the opaque fill is painted over it.
 export default function drawFade(pen, source, patch, ink) {
@@ -73,6 +84,10 @@ export default function drawFade(pen, source, patch, ink) {
                 canvas.drawPaint(colours);
             }),
         );
-        fillOutlines(pen, [boxOutline(area)], { image, area, isSmooth: true });
+        fillOutlines(
+            pen,
+            covers.flatMap((cover) => fadeOutlines(cover)),
+            { image, area, isSmooth: true },
+        );
     });
 }

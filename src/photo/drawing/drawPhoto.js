@@ -3,6 +3,7 @@ import { ClipOp, Skia } from '@shopify/react-native-skia';
 import { skRect } from '../../api/skia';
 import { rectOf } from '../../editing/geometry';
 import drawDraft from './drawDraft';
+import { forgetStencils } from './fillLive';
 import { BACKDROP, drawWhole } from './pictures';
 
 // These draw what createScene shows on a canvas in points, where `view` places the photo.
@@ -56,5 +57,6 @@ export function changeScene(scene, changes) {
             }
         }
     }
+    forgetStencils();
     return { ...scene, ...changes };
 }

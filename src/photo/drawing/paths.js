@@ -19,7 +19,7 @@ function addLine(builder, points) {
     return builder;
 }
 
-// The one place where outlines become a path to fill. They all run clockwise, so overlaps add up.
+// The one place where outlines become a path to fill. Shapes run clockwise, so overlaps add up.
 export function pathFrom(outlines) {
     return scoped((own) => {
         const builder = own(Skia.PathBuilder.Make());
