@@ -3,6 +3,7 @@ import { createContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
+import input from '../api/input';
 import { fonts, palette, shared } from '../styles/theme';
 import { useStrayTapGuard } from './StrayTapGuard';
 
@@ -16,6 +17,10 @@ export default function Questions({ children }) {
     const [isAsking, setAsking] = useState(false);
 
     const ask = useLatestCallback(async ({ title, options, destructive, cancel }) => {
+        // The sheet would never answer a second question that is put while it opens.
+        if (isAsking) {
+            return cancel;
+        }
         const sheet = {
             title,
             options,
@@ -28,7 +33,10 @@ export default function Questions({ children }) {
         };
         shield();
         setAsking(true);
+        // The sheet ignores Android's Back while it slides, which must not then reach the screens.
+        const releaseBack = input.onBack(() => {});
         const index = await new Promise((resolve) => showActionSheetWithOptions(sheet, resolve));
+        releaseBack();
         shield();
         setAsking(false);
         return options[index] ?? cancel;

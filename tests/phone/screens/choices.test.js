@@ -22,6 +22,7 @@ import { launchWithSavesUsed, paywallOpen } from '../plan/steps';
 import {
     chequers,
     LEFT,
+    metadataSwitch,
     openRow,
     perform,
     RIGHT,
@@ -32,8 +33,6 @@ import {
 } from './steps';
 
 const SAVE_ALL = 'Blur all faces & save all';
-
-const metadataSwitch = () => screen.getByRole('switch', { name: 'Remove location & metadata' });
 
 async function stripMetadata(isOn) {
     fireEvent(await until(metadataSwitch), 'valueChange', isOn);

@@ -52,6 +52,8 @@ export async function openRow(number) {
     await editorReady();
 }
 
+export const metadataSwitch = () => screen.getByLabelText('Remove location & metadata');
+
 export const visibleFaces = () =>
     screen.queryAllByRole('switch', { name: /^Face \d/, checked: false }).map(nameOf);
 

@@ -4,6 +4,7 @@ import { dirname } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { omit } from 'lodash';
+import { Platform } from 'react-native';
 import * as details from '../../../src/components/export/ExportDetails';
 import FORMAT_1 from '../../support/format1.json';
 import { mlKit } from '../doubles/faceDetection';
@@ -13,6 +14,7 @@ import { paywallOpen, savesUsed } from '../plan/steps';
 import {
     chequers,
     LEFT,
+    metadataSwitch,
     openRow,
     perform,
     RIGHT,
@@ -114,7 +116,7 @@ describe('format 1', () => {
             await press('Settings');
             await findText(/^Trial ends on/);
             expect(screen.getByRole('radio', { name: /^Pixelate/ })).toBeChecked();
-            expect(screen.getByRole('switch', { name: /^Remove location/ })).not.toBeChecked();
+            expect(metadataSwitch()).toHaveProp(Platform.OS === 'ios' ? 'value' : 'on', false);
         } finally {
             clock.mockRestore();
         }
