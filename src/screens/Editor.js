@@ -7,8 +7,13 @@ import { useActions, useApp } from '../state/AppContext';
 import { photoById } from '../state/photos/createQueue';
 import { isUnreadable, reachExport } from '../state/photos/photo';
 
+// Should the screen be given another photo, nothing of the first may carry over.
 export default function Editor({ navigation, route }) {
     const { id, fromQueue } = route.params;
+    return <PhotoEditor key={id} id={id} fromQueue={fromQueue} navigation={navigation} />;
+}
+
+function PhotoEditor({ id, fromQueue, navigation }) {
     const { queue, preparer } = useActions();
     const photo = useApp(photoById(id));
     const problem = photo && isUnreadable(photo) ? photo.errorMessage : null;

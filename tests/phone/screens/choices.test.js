@@ -179,6 +179,21 @@ test('of two photos picked one by one, a look keeps one and Discard removes it',
     expect(await storedPhotos()).toEqual([second]);
 });
 
+test('Discard returns a photo of a batch to how it was, with the faces found since', async () => {
+    const release = mlKit.hold();
+    await launch();
+    await pick(await chequers(), await chequers());
+    await press(/^Photo 1,/);
+    release();
+    await editorReady();
+    await perform(face(1));
+    await press('Back');
+    await choose('Discard');
+    await press(SAVE_ALL);
+    await findText('2 of 2 photos saved.');
+    expect(await statesIn(device.saved[0].bytes, [LEFT, RIGHT])).toEqual(['covered', 'covered']);
+});
+
 test('Back asks after every step is undone, and after a visit to Export', async () => {
     await launch();
     await open(await chequers());
