@@ -2,6 +2,7 @@
 import { Skia } from '@shopify/react-native-skia';
 import { transfer } from 'comlink';
 import files from './files';
+import download from './images/download';
 import keepWorker from './images/keepWorker';
 import startWorker from './images/startWorker';
 import { pixelFormat } from './skia';
@@ -10,12 +11,13 @@ const HEIC_LANES = Math.min(4, navigator.hardwareConcurrency);
 
 const call = keepWorker('codec');
 
-// The HEIC decoder is fetched only when needed. Ending its workers is what frees its memory.
+// Ending the HEIC decoder's workers is what frees its memory.
 async function decodeHeic(blob, reduceTo) {
+    const job = { wasm: await download('libheif.wasm'), reduceTo, lanes: HEIC_LANES };
     const workers = Array.from({ length: HEIC_LANES }, () => startWorker('heic'));
     try {
         const shares = await Promise.all(
-            workers.map((worker, lane) => worker.call('decode', blob, reduceTo, lane, HEIC_LANES)),
+            workers.map((worker, lane) => worker.call('decode', blob, { ...job, lane })),
         );
         const strips = shares.flatMap((share) => share.strips);
         return transfer(

@@ -1,58 +1,92 @@
 import { setWasmPaths } from '@tensorflow/tfjs-backend-wasm';
-import { loadGraphModel } from '@tensorflow/tfjs-converter';
+import { loadGraphModelSync } from '@tensorflow/tfjs-converter';
 import { env, setBackend } from '@tensorflow/tfjs-core';
 import { expose } from 'comlink';
 import debounce from 'lodash/debounce';
-import { withContext } from '../images/canvas';
-import findBoxes from './faceBoxes';
+import { halve, withContext } from '../images/canvas';
+import runBlazeFace, { loadBlazeFace } from './blazeFace';
+import runFaceBoxes from './faceBoxes';
 
-const KEEP_PHOTO_MS = 2000;
+const KEEP_COPY_MS = 300;
+const WARM_UP_SIDE = 96;
 
-let model;
+let faceBoxes;
+let blazeFace;
 let decoded;
 
 function forget() {
-    decoded?.bitmap.close();
+    decoded?.bitmaps.forEach((bitmap) => bitmap.close());
     decoded = undefined;
 }
-const forgetSoon = debounce(forget, KEEP_PHOTO_MS);
+const forgetSoon = debounce(forget, KEEP_COPY_MS);
 
-// A photo is decoded once for all of its passes.
-async function decode(name, blob) {
+// The copy, halved as often as this zoom allows. Each size is made once for all of its passes.
+async function bitmapFor({ name, rect }, blob, zoom) {
+    forgetSoon.cancel();
     if (decoded?.name !== name) {
         forget();
-        decoded = { name, bitmap: await createImageBitmap(blob) };
+        decoded = { name, bitmaps: [await createImageBitmap(blob)] };
     }
-    forgetSoon();
-    return decoded.bitmap;
+    const { bitmaps } = decoded;
+    const halvings = Math.max(0, Math.floor(Math.log2(bitmaps[0].width / (rect.w * zoom))));
+    while (bitmaps.length <= halvings) {
+        bitmaps.push(await halve(bitmaps.at(-1)));
+    }
+    return bitmaps[halvings];
 }
 
-function pixelsOf(bitmap, { area, width, height, turns, mirrored }) {
-    const size = turns % 2 ? { width: height, height: width } : { width, height };
-    return withContext(size, (context) => {
-        // The best filter is needed only to shrink, and is slow to enlarge.
-        context.imageSmoothingQuality = width < area.w ? 'high' : 'low';
-        context.translate(size.width / 2, size.height / 2);
-        context.rotate((turns * Math.PI) / 2);
-        context.scale(mirrored ? -1 : 1, 1);
-        const { x, y, w, h } = area;
-        context.drawImage(bitmap, x, y, w, h, -width / 2, -height / 2, width, height);
-        return context.getImageData(0, 0, size.width, size.height);
+function pixelsOf(bitmap, rect, { centre, zoom, angle, mirrored, width, height }) {
+    return withContext({ width, height }, (context) => {
+        context.imageSmoothingQuality = 'low';
+        context.translate(width / 2, height / 2);
+        context.scale(mirrored ? -zoom : zoom, zoom);
+        context.rotate(-angle);
+        context.drawImage(bitmap, rect.x - centre.x, rect.y - centre.y, rect.w, rect.h);
+        return context.getImageData(0, 0, width, height);
     });
 }
 
+const fetchModel = (addresses, name) =>
+    Promise.all([
+        fetch(addresses[`${name}.json`]).then((response) => response.json()),
+        fetch(addresses[`${name}.bin`]).then((response) => response.arrayBuffer()),
+    ]);
+
 expose({
-    async load() {
+    // `addresses` says where each of the files is, by name.
+    async load(addresses) {
         // Threads need headers that a plain static server does not send.
         env().set('WASM_HAS_MULTITHREAD_SUPPORT', false);
-        setWasmPaths('./');
-        if (!(await setBackend('wasm'))) {
+        // All three builds must have an address, though the threaded one is never fetched.
+        setWasmPaths({ ...addresses, 'tfjs-backend-wasm-threaded-simd.wasm': '' });
+        const [hasStarted, faceBoxesFiles, blazeFaceFiles] = await Promise.all([
+            setBackend('wasm'),
+            fetchModel(addresses, 'faceboxes'),
+            fetchModel(addresses, 'facemesh-detection-full'),
+        ]);
+        if (!hasStarted) {
             throw new Error('WebAssembly did not start');
         }
-        model = await loadGraphModel('./faceboxes.json');
+        faceBoxes = loadGraphModelSync(faceBoxesFiles);
+        blazeFace = loadBlazeFace(...blazeFaceFiles);
+
+        // A network's first run compiles it, which no photo should have to wait for.
+        const blank = new ImageData(WARM_UP_SIDE, WARM_UP_SIDE);
+        runFaceBoxes(faceBoxes, blank);
+        runBlazeFace(blazeFace, blank);
     },
 
-    async scan(name, blob, pass) {
-        return findBoxes(model, await pixelsOf(await decode(name, blob), pass));
+    async scan(copy, blob, pass) {
+        try {
+            const image = await pixelsOf(await bitmapFor(copy, blob, pass.zoom), copy.rect, pass);
+            const boxes = pass.secondNetwork
+                ? runBlazeFace(blazeFace, image)
+                : runFaceBoxes(faceBoxes, image);
+            // Frees the pixels at once, where the garbage collector would let them pile up.
+            image.data.buffer.transfer(0);
+            return boxes;
+        } finally {
+            forgetSoon();
+        }
     },
 });

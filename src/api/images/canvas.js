@@ -19,3 +19,16 @@ export async function bytesOf(context, { mimeType, quality }) {
     const bytes = new Uint8Array(await blob.arrayBuffer());
     return transfer(bytes, [bytes.buffer]);
 }
+
+export const wholeOf = ({ width, height }) => ({ x: 0, y: 0, w: width, h: height });
+
+// The part `rect` of a bitmap at half its size. A canvas's quick filter averages properly by halves
+// and no more. Its better ones are slower, and leave copies in a cache that cannot be emptied.
+export function halve(bitmap, { x, y, w, h } = wholeOf(bitmap)) {
+    const [width, height] = [Math.ceil(w / 2), Math.ceil(h / 2)];
+    return withContext({ width, height }, (context) => {
+        context.imageSmoothingQuality = 'low';
+        context.drawImage(bitmap, x, y, w, h, 0, 0, width, height);
+        return context.canvas.transferToImageBitmap();
+    });
+}

@@ -1,6 +1,6 @@
 // Decodes, scales and encodes with the browser's codecs. Every canvas is sRGB.
 import { expose, transfer } from 'comlink';
-import { bytesOf, withContext } from './canvas';
+import { bytesOf, halve, wholeOf, withContext } from './canvas';
 
 const opened = new Map();
 let lastKey = 0;
@@ -18,9 +18,14 @@ function premultiply(pixels) {
     return pixels;
 }
 
-function withDrawn(bitmap, rect, size, work) {
-    const { x, y, w, h } = rect ?? { x: 0, y: 0, w: bitmap.width, h: bitmap.height };
+async function withDrawn(bitmap, rect, size, work) {
+    const { x, y, w, h } = rect ?? wholeOf(bitmap);
+    if (w > 2 * size.width || h > 2 * size.height) {
+        const half = await halve(bitmap, { x, y, w, h });
+        return withDrawn(half, null, size, work).finally(() => half.close());
+    }
     return withContext(size, (context) => {
+        context.imageSmoothingQuality = 'low';
         context.drawImage(bitmap, x, y, w, h, 0, 0, size.width, size.height);
         return work(context);
     });
@@ -68,7 +73,9 @@ expose({
         ),
 
     encodeCopy: (key, options) =>
-        withDrawn(opened.get(key), null, options.size, (context) => bytesOf(context, options)),
+        withDrawn(opened.get(key), options.rect, options.size, (context) =>
+            bytesOf(context, options),
+        ),
 
     close(key) {
         opened.get(key)?.close();

@@ -19,8 +19,8 @@ function decodeRow(picture, row, size) {
 }
 
 expose({
-    async decode(blob, reduceTo, lane, lanes) {
-        const wasmBinary = await (await fetch('libheif.wasm')).arrayBuffer();
+    async decode(blob, { wasm, reduceTo, lane, lanes }) {
+        const wasmBinary = await (await fetch(wasm)).arrayBuffer();
         const heif = createLibheif({ wasmBinary });
         const picture = readHeif(heif, new Uint8Array(await blob.arrayBuffer()));
 

@@ -1,18 +1,25 @@
 import { wrap } from 'comlink';
+import download from './download';
 
 // Starts runtime/<name>.worker.js. Its calls reject, rather than hang, if it fails to load or dies.
 export default function startWorker(name) {
-    const thread = new Worker(`runtime/${name}.worker.js`);
-    const remote = wrap(thread);
     const waiting = new Set();
+    let thread;
     let stopped = false;
 
-    function stop() {
+    function stop(cause) {
         stopped = true;
-        thread.terminate();
-        waiting.forEach((reject) => reject(new Error(`The ${name} worker stopped`)));
+        thread?.terminate();
+        waiting.forEach((reject) => reject(new Error(`The ${name} worker stopped`, { cause })));
     }
-    thread.onerror = stop;
+
+    const starting = download(`${name}.worker.js`).then((address) => {
+        if (!stopped) {
+            thread = Object.assign(new Worker(address, { name }), { onerror: stop });
+        }
+        return { remote: thread && wrap(thread) };
+    });
+    starting.catch(stop);
 
     return {
         stop,
@@ -20,7 +27,8 @@ export default function startWorker(name) {
         call: (method, ...values) =>
             new Promise((resolve, reject) => {
                 waiting.add(reject);
-                remote[method](...values)
+                starting
+                    .then(({ remote }) => (stopped ? stop() : remote[method](...values)))
                     .then(resolve, reject)
                     .finally(() => waiting.delete(reject));
             }),

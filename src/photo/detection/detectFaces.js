@@ -1,13 +1,75 @@
+import sumBy from 'lodash/sumBy';
+import throttle from 'lodash/throttle';
 import detector from '../../api/detector';
 import facesFrom from './facesFrom';
-import planPasses from './planPasses';
+import mergeBoxes, { SURE } from './mergeBoxes';
+import { passesOver } from './passes';
+import planRounds, { finestZoomOf } from './planRounds';
 import scanPasses from './scanPasses';
+import secondOpinion from './secondOpinion';
+import withSections from './withSections';
 
-// Resolves with [{ bounds, angle, confidence }], or rejects if the detector fails or takes too
-// long. Meanwhile `onProgress` is given the `share` that is done and the `faces` found so far.
+const LEAST_CONFIDENCE = 0.5;
+const REPORT_EVERY_MS = 100;
+// Whether another round follows is not known until a round ends, so each one fills this share of
+// what is left of the progress.
+const ROUND_SHARE = 0.6;
+
+// Faces near the smallest that a round could see suggest smaller ones. It takes one sure face, or
+// several doubtful ones.
+function suggestsSmallerFaces(boxes, round) {
+    const isSmall = ({ w, h }) => Math.max(w, h) * finestZoomOf(round) < detector.easyFace;
+    return sumBy(mergeBoxes(boxes).filter(isSmall), 'confidence') >= SURE;
+}
+
+// Adds what it finds to `boxes`, and calls `advance` with each further share that is done.
+async function search(photo, cut, boxes, advance) {
+    const rounds = planRounds(photo, detector);
+    let left = 1;
+    for (const [index, round] of rounds.entries()) {
+        if (round.isOptional && !suggestsSmallerFaces(boxes, rounds[index - 1])) {
+            break;
+        }
+        for (const copy of await cut(round.copies)) {
+            const passes = round.levels.flatMap((level) => passesOver(copy, level, detector.tile));
+            const step = (left * ROUND_SHARE) / (round.copies.length * passes.length);
+            await scanPasses(photo, copy, passes, (found) => {
+                boxes.push(...found);
+                advance(step);
+            });
+        }
+        left *= 1 - ROUND_SHARE;
+    }
+    const merged = mergeBoxes(boxes);
+    const settled = await secondOpinion(photo, merged, () => advance(left / merged.length));
+    return facesFrom(photo, settled, LEAST_CONFIDENCE);
+}
+
+// Resolves with [{ bounds, angle, confidence }], or rejects if the detector fails or hangs.
+// Until then `onProgress` is given the `share` that is done, and the sure `faces` so far.
 export default async function detectFaces(photo, onProgress) {
-    const passes = planPasses(photo.preview, detector.levels);
-    const report = (results, share) =>
-        onProgress?.({ share, faces: facesFrom(photo, passes, results) });
-    return facesFrom(photo, passes, await scanPasses(photo.preview, passes, report));
+    const boxes = [];
+    let share = 0;
+    let faces = [];
+
+    const report = throttle(() => {
+        const sure = facesFrom(photo, mergeBoxes(boxes), SURE);
+        // Every pass moves the boxes a little, and covers that follow each move would tremble.
+        faces = sure.length > faces.length ? sure : faces;
+        onProgress({ share, faces });
+    }, REPORT_EVERY_MS);
+
+    function advance(step) {
+        share = Math.min(1, share + step);
+        if (onProgress) {
+            report();
+        }
+    }
+
+    detector.warmUp();
+    try {
+        return await withSections(photo, (cut) => search(photo, cut, boxes, advance));
+    } finally {
+        report.cancel();
+    }
 }

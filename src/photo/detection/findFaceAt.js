@@ -1,33 +1,55 @@
-import minBy from 'lodash/minBy';
+import maxBy from 'lodash/maxBy';
+import detector from '../../api/detector';
 import { centreOf, intersect, rectAround, rectOf, roundOut } from '../../editing/geometry';
+import { PREVIEW_SIDE } from '../files/limits';
+import { previewOf, scaleOf, sectionOf } from './copies';
 import facesFrom from './facesFrom';
+import mergeBoxes from './mergeBoxes';
 import scanPasses from './scanPasses';
+import withSections from './withSections';
 
-const LOOK_SIDE = 384;
-// How much of the photo each look takes in, in guessed sides.
-const SPANS = [0.75, 1.5, 3, 6];
+// Each look expects a face of `share` times the guessed side, tilted by `degrees`.
+const LOOKS = [
+    ...[0.25, 0.45, 0.8, 1.4].map((share) => ({ share, degrees: 0 })),
+    ...[-90, -40, 40, 90].map((degrees) => ({ share: 0.8, degrees })),
+];
+// A look is this many times as wide as the face that it expects.
+const LOOK_SPAN = 4;
+// The user says that a face is there, so much less is asked than of the search.
+const LEAST_CONFIDENCE = 0.1;
 
-// 0 at the ellipse's centre, and 1 on its outline.
-function offCentre({ bounds }, point) {
-    const centre = centreOf(bounds);
-    return 2 * Math.hypot((point.x - centre.x) / bounds.w, (point.y - centre.y) / bounds.h);
+// Whether the point is on the face itself. Its padding may lie over a neighbour.
+function isOn(box, point) {
+    const centre = centreOf(box);
+    return Math.hypot((point.x - centre.x) / box.w, (point.y - centre.y) / box.h) <= 0.5;
+}
+
+// The preview if it shows such a face well, or else a section round the point.
+function copyAround(photo, point, side) {
+    const preview = previewOf(photo);
+    if (scaleOf(preview) === 1 || side * scaleOf(preview) >= detector.easyFace) {
+        return preview;
+    }
+    const reach = LOOK_SPAN * maxBy(LOOKS, 'share').share * side;
+    const rect = intersect(roundOut(rectAround(point, reach, reach)), rectOf(photo));
+    return rect ? sectionOf(rect, Math.min(1, PREVIEW_SIDE / Math.max(rect.w, rect.h))) : preview;
 }
 
 // Looks closely at a source point, where a padded face is guessed to be `side` pixels wide.
 // Resolves with the face that holds the point, as { bounds, angle, confidence }, or with null.
 export default async function findFaceAt(photo, point, side) {
-    const { preview } = photo;
-    const scale = preview.width / photo.width;
-    const centre = { x: point.x * scale, y: point.y * scale };
-    const passes = SPANS.flatMap((span, level) => {
-        const reach = span * side * scale;
-        const area = intersect(roundOut(rectAround(centre, reach, reach)), rectOf(preview));
-        const scaled = (length) => Math.ceil((length * LOOK_SIDE) / Math.ceil(reach));
-        return area
-            ? [{ level, area, width: scaled(area.w), height: scaled(area.h), turns: 0 }]
-            : [];
+    const passes = LOOKS.map(({ share, degrees }) => ({
+        centre: point,
+        zoom: detector.easyFace / (share * side),
+        angle: (degrees * Math.PI) / 180,
+        mirrored: false,
+        width: LOOK_SPAN * detector.easyFace,
+        height: LOOK_SPAN * detector.easyFace,
+    }));
+    const results = await withSections(photo, async (cut) => {
+        const [copy] = await cut([copyAround(photo, point, side)]);
+        return scanPasses(photo, copy, passes);
     });
-    const faces = facesFrom(photo, passes, await scanPasses(preview, passes));
-    const holders = faces.filter((face) => offCentre(face, point) <= 1);
-    return minBy(holders, (face) => offCentre(face, point)) ?? null;
+    const boxes = mergeBoxes(results.flat()).filter((box) => isOn(box, point));
+    return maxBy(facesFrom(photo, boxes, LEAST_CONFIDENCE), 'confidence') ?? null;
 }

@@ -1,25 +1,20 @@
 import orderBy from 'lodash/orderBy';
 import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
-import { intersect } from '../../editing/geometry';
+import { areaOf, isSameFace, sharedArea } from './boxes';
 
-const SAME_FACE = 0.3;
-const INSIDE = 0.75;
-const SURE = 0.9;
+// From this confidence on, a face is shown at once, and no second opinion can take it away.
+export const SURE = 0.9;
+// A box is part of a larger face when more than this share of it lies inside.
+const PART_INSIDE = 0.75;
+const DOUBTFUL_PART_INSIDE = 0.5;
 const CUT_WEIGHT = 0.01;
 
-const areaOf = (box) => (box ? box.w * box.h : 0);
-
-function likeness(a, b) {
-    const shared = areaOf(intersect(a, b));
-    return shared / (areaOf(a) + areaOf(b) - shared);
-}
-
-// Each box joins the best box that is like it. Whole boxes lead before those that a seam cut.
-function gather(boxes) {
+// Each box joins the best box of the same face. Whole boxes lead before those that a seam cut.
+function groupByFace(boxes) {
     const groups = [];
     for (const box of orderBy(boxes, ['isCut', 'confidence', areaOf], ['asc', 'desc', 'desc'])) {
-        const group = groups.find(([leader]) => likeness(leader, box) > SAME_FACE);
+        const group = groups.find((each) => isSameFace(each[0], box));
         if (group) {
             group.push(box);
         } else {
@@ -30,27 +25,40 @@ function gather(boxes) {
 }
 
 // The group's weighted mean. Each level votes once, so two unsure ones add up to a face.
-function blend(group) {
+function average(group) {
     const weightOf = (box) => box.confidence ** 2 * (box.isCut ? CUT_WEIGHT : 1);
     const mean = (key) => sumBy(group, (box) => box[key] * weightOf(box)) / sumBy(group, weightOf);
     const votes = uniqBy(orderBy(group, 'confidence', 'desc'), 'level');
     const doubt = votes.reduce((left, { confidence }) => left * (1 - confidence), 1);
-    return { x: mean('x'), y: mean('y'), w: mean('w'), h: mean('h'), confidence: 1 - doubt };
+    const [x, y, w, h] = ['x', 'y', 'w', 'h'].map(mean);
+    return { ...group[0], x, y, w, h, confidence: 1 - doubt };
 }
 
-// An ear or an eye, seen large, can pass for a face. A doubtful box never swallows a surer one.
-const isPartOf = (box, larger) =>
-    areaOf(intersect(box, larger)) > INSIDE * areaOf(box) &&
-    larger.confidence >= Math.min(box.confidence, SURE);
+export const averageByFace = (boxes) => groupByFace(boxes).map(average);
 
-// One box for each face of at least that confidence, from the boxes of every pass.
-export default function mergeBoxes(boxes, leastConfidence) {
-    const blended = gather(boxes).map(blend);
-    const faces = [];
-    for (const box of orderBy(blended, areaOf, 'desc')) {
-        if (box.confidence >= leastConfidence && !faces.some((face) => isPartOf(box, face))) {
-            faces.push(box);
+// An ear or an eye, seen large, can pass for a face. Only a face as sure as the part removes it.
+function isPartOf(box, larger) {
+    const inside = box.confidence < SURE ? DOUBTFUL_PART_INSIDE : PART_INSIDE;
+    return (
+        larger.confidence >= Math.min(box.confidence, SURE) &&
+        sharedArea(box, larger) > inside * areaOf(box)
+    );
+}
+
+function withoutParts(boxes) {
+    const wholes = [];
+    for (const box of orderBy(boxes, areaOf, 'desc')) {
+        if (!wholes.some((whole) => isPartOf(box, whole))) {
+            wholes.push(box);
         }
     }
-    return faces;
+    return wholes;
+}
+
+// The surest box of each face. A second opinion can move a doubtful box onto a known face.
+export const withoutDoubles = (boxes) => withoutParts(groupByFace(boxes).map(([surest]) => surest));
+
+// One box for each possible face, from the boxes of every pass.
+export default function mergeBoxes(boxes) {
+    return withoutParts(averageByFace(boxes));
 }

@@ -2,50 +2,61 @@ import times from 'lodash/times';
 import pLimit from 'p-limit';
 import pTimeout from 'p-timeout';
 import detector from '../../api/detector';
+import { averageByFace } from './mergeBoxes';
+import { placeBox } from './passes';
 
+// For one pass, so that a photo of any size has the time that it needs.
 export const TIMEOUT_MS = 30000;
 const LATE_MS = 1000;
 
-// Photos take turns, so that one's failure or wait is never another's.
+// Copies take turns, so that one photo's failure or wait is never another's.
 const inTurn = pLimit(1);
 
-// One failed pass fails them all: a partial result would leave faces bare.
-async function scanAll(preview, passes, onPass) {
-    const waiting = [...passes.entries()];
-    const results = passes.map(() => []);
-    let done = 0;
-    const work = async (lane) => {
-        while (waiting.length > 0) {
-            const [index, pass] = waiting.shift();
-            results[index] = await detector.scan(preview, pass, lane);
-            onPass?.(results, ++done / passes.length);
+// Runs the passes that have no result yet. One failure fails them all: a partial result would
+// leave faces bare.
+async function scanRemaining(copy, passes, results, onResult) {
+    const waiting = [...passes.keys()].filter((index) => !results[index]);
+    let hasFailed = false;
+    let wasSuspended = false;
+
+    async function work(lane) {
+        while (waiting.length > 0 && !hasFailed) {
+            const index = waiting.shift();
+            const deadline = Date.now() + TIMEOUT_MS;
+            const scan = pTimeout(detector.scan(copy, passes[index], lane), TIMEOUT_MS);
+            // A system that suspends the app stops the scan but not its timer, which fires late.
+            const boxes = await scan.finally(
+                () => (wasSuspended = Date.now() > deadline + LATE_MS),
+            );
+            if (!hasFailed) {
+                onResult(index, boxes);
+            }
         }
-    };
-    try {
-        await pTimeout(Promise.all(times(detector.lanes, work)), TIMEOUT_MS);
-    } catch (error) {
-        waiting.length = 0;
-        onPass = null;
-        detector.reset();
-        throw error;
     }
+
+    try {
+        await Promise.all(times(detector.lanes, work));
+    } catch (error) {
+        hasFailed = true;
+        detector.reset();
+        if (!wasSuspended) {
+            throw error;
+        }
+        await scanRemaining(copy, passes, results, onResult);
+    }
+}
+
+// Resolves with each pass's boxes, one to a face and in source pixels. `onPass` is given them as they come.
+export default async function scanPasses(photo, copy, passes, onPass) {
+    const results = [];
+    await inTurn(scanRemaining, copy, passes, results, (index, boxes) => {
+        results[index] = averageByFace(
+            boxes.map((box) => placeBox(box, passes[index], copy, photo)),
+        );
+        onPass?.(results[index]);
+    });
     return results;
 }
 
-// A system that suspends the app stops the search but not its deadline, which then fires late.
-async function scanAwake(preview, passes, onPass) {
-    const deadline = Date.now() + TIMEOUT_MS;
-    try {
-        return await scanAll(preview, passes, onPass);
-    } catch (error) {
-        if (Date.now() > deadline + LATE_MS) {
-            return scanAll(preview, passes, onPass);
-        }
-        throw error;
-    }
-}
-
-// Resolves with each pass's boxes.
-export default function scanPasses(preview, passes, onPass) {
-    return inTurn(() => scanAwake(preview, passes, onPass));
-}
+// Call when no further photo is waiting to be searched.
+export const restDetector = () => inTurn(detector.rest);

@@ -13,8 +13,11 @@ const WORKING_QUALITY = 1;
 
 const pickedFileOf = (id) => `${folderOf(id)}/picked`;
 
+// The picked file is never changed, so an import that was killed halfway can start again.
+const fileToDecode = (id, { plain }) => (plain ? `${folderOf(id)}/plain` : pickedFileOf(id));
+
 // A photo that cannot be used leaves no file behind.
-async function orForget(id, guess, step) {
+async function removeFilesOnFailure(id, guess, step) {
     try {
         return await step();
     } catch (error) {
@@ -26,7 +29,7 @@ async function orForget(id, guess, step) {
 
 // Takes the picked bytes into the photo's own folder, so that it survives a kill or a reload.
 export function stagePhoto(id, pick) {
-    return orForget(id, 'The file could not be opened.', async () => {
+    return removeFilesOnFailure(id, 'The file could not be opened.', async () => {
         try {
             const size = await files.sizeOfPick(pick);
             if (size > MAX_SOURCE_BYTES) {
@@ -43,7 +46,7 @@ export function stagePhoto(id, pick) {
 }
 
 async function openPicture(id, { format, size, turn, plain }, onShowable) {
-    const name = pickedFileOf(id);
+    const name = fileToDecode(id, { plain });
     if (plain) {
         await files.write(name, plain);
     }
@@ -82,7 +85,7 @@ async function makeCopies(id, facts, picture) {
     const downscaled = isOversized(facts.size ?? picture);
     const servesAsIs = ['jpeg', 'png'].includes(facts.format) && !downscaled && !facts.turn;
     const sourceUri = servesAsIs
-        ? pickedFileOf(id)
+        ? fileToDecode(id, facts)
         : await save('working', { size, mimeType, quality: WORKING_QUALITY });
 
     const tagsName = facts.tags.length > 0 ? `${folderOf(id)}/tags` : null;
@@ -97,7 +100,7 @@ async function makeCopies(id, facts, picture) {
 // `onShowable` is given the picked file's name if it is upright and small enough to show as it is.
 export function importPhoto(id, onShowable) {
     return oneAtATime(() =>
-        orForget(id, 'It may be too large for this device.', async () => {
+        removeFilesOnFailure(id, 'It may be too large for this device.', async () => {
             await requireFile(pickedFileOf(id));
             const facts = await inspect(await files.read(pickedFileOf(id)));
             const picture = await openPicture(id, facts, onShowable);

@@ -1,4 +1,4 @@
-const PREVIEW_SIDE = 1600;
+export const PREVIEW_SIDE = 1600;
 const MAX_WORKING_PIXELS = 50e6;
 export const MAX_SOURCE_PIXELS = 250e6;
 export const MAX_SOURCE_BYTES = 200e6;

@@ -4,16 +4,25 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { memoize } from 'lodash';
+import { callMlKit } from './sharedThread';
 
 const SMALLEST_FACE = 100;
 
 // The network stands in for ML Kit's own. Shrinking the image keeps it quick.
-const ZOOMS = [0.1, 0.25, 0.5];
+const ZOOMS = [0.07, 0.14, 0.28, 0.5];
+const LEAST_CONFIDENCE = 0.9;
 
 let options;
 let behaviour;
 let held = [];
 let failsToStart = false;
+let scanSpy;
+
+const showsWholePhoto = ({ name, rect }, { zoom, angle, width, height }) =>
+    name.includes('preview') &&
+    angle === 0 &&
+    Math.abs(rect.w * zoom - width) <= 1 &&
+    Math.abs(rect.h * zoom - height) <= 1;
 
 // What tests steer and read. Everything returns to normal after each test.
 export const mlKit = {
@@ -48,19 +57,24 @@ export const mlKit = {
     },
 
     // Every photo holds these faces: { x, y, w, h } as fractions of its width and height, before
-    // padding. They are reported for the pass over the whole photo, and its tiles hold none.
+    // padding. They are reported for an upright pass over the whole photo. The other passes find
+    // nothing, and are skipped to keep the tests of screens quick.
     answer(boxes) {
-        const scan = jest.spyOn(require('../../../src/api/detector').default, 'scan');
-        behaviour = async (_, { width, height }) => {
-            const [preview, { area, turns }] = scan.mock.lastCall;
-            const whole = !turns && area.w === preview.width && area.h === preview.height;
-            return (whole ? boxes : []).map(({ x, y, w, h }) => ({
+        const detector = require('../../../src/api/detector').default;
+        scanSpy?.mockRestore();
+        const { scan } = detector;
+        scanSpy = jest.spyOn(detector, 'scan');
+        scanSpy.mockImplementation(async (copy, pass) =>
+            showsWholePhoto(copy, pass) ? scan(copy, pass) : [],
+        );
+        behaviour = async (_, { width, height }) =>
+            boxes.map(({ x, y, w, h, degrees }) => ({
                 x: x * width,
                 y: y * height,
                 w: w * width,
                 h: h * height,
+                degrees,
             }));
-        };
     },
 
     // The next call of initialize rejects.
@@ -71,6 +85,7 @@ export const mlKit = {
     restore() {
         failsToStart = false;
         behaviour = undefined;
+        scanSpy?.mockRestore();
     },
 };
 
@@ -98,8 +113,10 @@ async function findFaces(bytes, { width, height }, minFaceSize) {
             });
         }
     }
-    return mergeBoxes(boxes, 0.89).filter(
-        ({ w, h }) => Math.max(w, h) >= Math.max(SMALLEST_FACE, minFaceSize * width),
+    return mergeBoxes(boxes).filter(
+        ({ w, h, confidence }) =>
+            confidence >= LEAST_CONFIDENCE &&
+            Math.max(w, h) >= Math.max(SMALLEST_FACE, minFaceSize * width),
     );
 }
 
@@ -108,6 +125,27 @@ const recallFaces = memoize(
     findFaces,
     (bytes, _, minFaceSize) => createHash('sha1').update(bytes).digest('hex') + minFaceSize,
 );
+
+async function detectFaces(uri) {
+    if (!options) {
+        throw new Error('Face Detector not initialized');
+    }
+    const bytes = readFileSync(fileURLToPath(uri));
+    const { width, height } = await require('sharp')(bytes).metadata();
+    mlKit.passes.push({ uri, width, height });
+    const find = () => recallFaces(bytes, { width, height }, options.minFaceSize);
+    const boxes = await (behaviour ? behaviour(find, { width, height }) : find());
+    const faces = boxes.map(({ x, y, w, h, degrees = 0 }) => ({
+        frame: {
+            origin: { x: Math.round(x), y: Math.round(y) },
+            size: { x: Math.round(w), y: Math.round(h) },
+        },
+        headEulerAngleZ: -degrees,
+        landmarks: [],
+        contours: [],
+    }));
+    return { faces, imagePath: uri };
+}
 
 const mockModule = {
     async initialize(given) {
@@ -118,25 +156,7 @@ const mockModule = {
         options = { performanceMode: 'fast', minFaceSize: 0.1, ...given };
     },
 
-    async detectFaces(uri) {
-        if (!options) {
-            throw new Error('Face Detector not initialized');
-        }
-        const bytes = readFileSync(fileURLToPath(uri));
-        const { width, height } = await require('sharp')(bytes).metadata();
-        mlKit.passes.push({ uri, width, height });
-        const find = () => recallFaces(bytes, { width, height }, options.minFaceSize);
-        const boxes = await (behaviour ? behaviour(find, { width, height }) : find());
-        const faces = boxes.map(({ x, y, w, h }) => ({
-            frame: {
-                origin: { x: Math.round(x), y: Math.round(y) },
-                size: { x: Math.round(w), y: Math.round(h) },
-            },
-            landmarks: [],
-            contours: [],
-        }));
-        return { faces, imagePath: uri };
-    },
+    detectFaces: (uri) => callMlKit(() => detectFaces(uri)),
 };
 
 jest.mock(

@@ -1,123 +1,161 @@
 import * as fc from 'fast-check';
-import { centreOf, intersect } from '../../../src/editing/geometry';
+import { sumBy } from 'lodash';
+import {
+    centreOf,
+    cornersOf,
+    distance,
+    distanceToRect,
+    intersect,
+    rectAround,
+    rectOf,
+} from '../../../src/editing/geometry';
+import { previewOf, scaleOf } from '../../../src/photo/detection/copies';
 import facesFrom from '../../../src/photo/detection/facesFrom';
 import mergeBoxes from '../../../src/photo/detection/mergeBoxes';
-import placeBox from '../../../src/photo/detection/placeBox';
-import planPasses from '../../../src/photo/detection/planPasses';
-import { inEllipse } from '../../support/portraits';
+import { passesOver, placeBox } from '../../../src/photo/detection/passes';
+import planRounds, { finestZoomOf } from '../../../src/photo/detection/planRounds';
+import { previewSize } from '../../../src/photo/files/limits';
+import { inFace } from '../../support/portraits';
+
+const photoOf = (size) => ({ ...size, preview: { name: 'preview', ...previewSize(size) } });
 
 const between = (min, max) => fc.integer({ min, max });
 const share = between(0, 1000).map((thousandths) => thousandths / 1000);
-const previews = fc.record({ width: between(1, 1600), height: between(1, 1600) });
+const photos = fc
+    .record({ width: between(1, 16000), height: between(1, 16000) })
+    .filter(({ width, height }) => width * height <= 50e6)
+    .map(photoOf);
 const levels = fc.record({
-    size: between(100, 4000),
-    maxZoom: between(1, 4),
-    tile: between(700, 2400),
-    overlap: between(0, 320),
-    turns: between(0, 3),
+    zoom: between(5, 40).map((hundredths) => hundredths / 100),
+    angle: between(0, 23).map((step) => (step * Math.PI) / 12),
     mirrored: fc.boolean(),
 });
 
-const holds = (area, box) =>
-    box.x >= area.x &&
-    box.y >= area.y &&
-    box.x + box.w <= area.x + area.w &&
-    box.y + box.h <= area.y + area.h;
+const TILE = { side: 768, overlap: 80 };
+const DETECTOR = {
+    maxZoom: 3,
+    levelsFor: () => [{ size: 200 }, { size: 1700 }, { size: 700, degrees: 180 }],
+    finerLevels: [{ size: 3400 }, { size: 6800 }],
+};
 
-const expectNear = (box, expected) =>
-    ['x', 'y', 'w', 'h'].forEach((key) => expect(box[key]).toBeCloseTo(expected[key], 5));
+const holds = (rect, box) => cornersOf(box).every((corner) => distanceToRect(corner, rect) <= 1);
 
-// Where a detector would see a box of the preview in a pass's image.
-function seenIn({ area, width, height, turns, mirrored }, box) {
-    const corner = (x, y) => {
-        let point = [((x - area.x) * width) / area.w, ((y - area.y) * height) / area.h];
-        point[0] = mirrored ? width - point[0] : point[0];
-        for (let turn = 0; turn < turns; turn++) {
-            point = [(turn % 2 ? width : height) - point[1], point[0]];
-        }
-        return point;
-    };
-    const [[x1, y1], [x2, y2]] = [corner(box.x, box.y), corner(box.x + box.w, box.y + box.h)];
-    const [w, h] = [Math.abs(x2 - x1), Math.abs(y2 - y1)];
-    return { x: Math.min(x1, x2), y: Math.min(y1, y2), w, h, confidence: 1 };
+// Where a detector would see a round face of the photo in a pass's picture.
+function seenIn({ centre, zoom, angle, mirrored, width, height }, face) {
+    const [x, y] = [centreOf(face).x - centre.x, centreOf(face).y - centre.y];
+    const across = zoom * (x * Math.cos(angle) + y * Math.sin(angle));
+    const down = zoom * (y * Math.cos(angle) - x * Math.sin(angle));
+    const middle = { x: width / 2 + (mirrored ? -across : across), y: height / 2 + down };
+    return { ...rectAround(middle, face.w * zoom, face.h * zoom), angle: 0, confidence: 1 };
 }
 
-describe('planning', () => {
-    test('every pass is whole pixels inside the preview, and no larger than a tile', () => {
+function faceOn({ width, height }, longest, across, down) {
+    const side = Math.min(longest, width, height);
+    return { x: across * (width - side), y: down * (height - side), w: side, h: side };
+}
+
+describe('rounds', () => {
+    test('every copy is at most 1,600 px, and a small face is whole in one of each round', () => {
         fc.assert(
-            fc.property(previews, levels, (preview, level) => {
-                for (const { area, width, height } of planPasses(preview, [level])) {
-                    expect(Object.values(area).every(Number.isInteger)).toBe(true);
-                    expect(holds({ x: 0, y: 0, w: preview.width, h: preview.height }, area)).toBe(
-                        true,
-                    );
-                    expect(Math.min(width, height)).toBeGreaterThanOrEqual(1);
-                    expect(Math.max(width, height)).toBeLessThanOrEqual(level.tile);
+            fc.property(photos, share, share, (photo, across, down) => {
+                for (const { copies } of planRounds(photo, DETECTOR)) {
+                    for (const { rect, width, height } of copies) {
+                        expect(Object.values(rect).every(Number.isInteger)).toBe(true);
+                        expect(intersect(rect, rectOf(photo))).toEqual(rect);
+                        expect(Math.max(width, height)).toBeLessThanOrEqual(1600);
+                    }
+                    const face = faceOn(photo, 90 / scaleOf(copies[0]), across, down);
+                    expect(copies.some(({ rect }) => holds(rect, face))).toBe(true);
                 }
             }),
         );
     });
 
-    test('a face no larger than the overlap is whole in some tile, wherever it is', () => {
+    test('only a long photo is always searched in sections, at every angle', () => {
+        const required = (width, height) =>
+            planRounds(photoOf({ width, height }), DETECTOR).filter((round) => !round.isOptional);
+        expect(required(4000, 3000)).toHaveLength(1);
+        expect(required(1170, 2532)).toHaveLength(1);
+        expect(required(1170, 14000)[1].levels.map(({ angle }) => angle)).toContain(Math.PI);
+    });
+
+    test('a photo twice as long costs at most twice as much', () => {
+        const cost = (height) => {
+            const passes = planRounds(photoOf({ width: 1000, height }), DETECTOR).flatMap((round) =>
+                round.copies.flatMap((copy) =>
+                    round.levels.flatMap((level) => passesOver(copy, level, TILE)),
+                ),
+            );
+            return sumBy(passes, (pass) => pass.width * pass.height);
+        };
+        expect(cost(16000)).toBeLessThan(2 * cost(8000));
+    });
+
+    test('levels that a small photo makes alike are run once', () => {
+        const rounds = planRounds(photoOf({ width: 60, height: 40 }), DETECTOR);
+        expect(rounds.map(finestZoomOf)).toEqual([3]);
+        expect(rounds[0].levels).toHaveLength(2);
+    });
+});
+
+describe('passes', () => {
+    test('a face no larger than the overlap is whole in some tile, at any angle', () => {
         fc.assert(
-            fc.property(previews, levels, share, share, (preview, level, across, down) => {
-                const passes = planPasses(preview, [level]);
-                const zoom = Math.min(
-                    level.maxZoom,
-                    level.size / Math.sqrt(preview.width * preview.height),
-                );
-                const side = Math.floor(level.overlap / zoom);
-                const [w, h] = [Math.min(side, preview.width), Math.min(side, preview.height)];
-                const x = Math.round(across * (preview.width - w));
-                const y = Math.round(down * (preview.height - h));
-                expect(passes.some(({ area }) => holds(area, { x, y, w, h }))).toBe(true);
+            fc.property(photos, levels, share, share, (photo, level, across, down) => {
+                const passes = passesOver(previewOf(photo), level, TILE);
+                const face = faceOn(photo, TILE.overlap / level.zoom, across, down);
+                expect(passes.some((pass) => holds(rectOf(pass), seenIn(pass, face)))).toBe(true);
+                expect(
+                    passes.filter((pass) => Math.max(pass.width, pass.height) > TILE.side),
+                ).toEqual([]);
             }),
         );
     });
 
-    test('levels that a small photo makes alike are run once', () => {
-        const alike = [1000, 2000, 3000].map((size) => ({ size, maxZoom: 2 }));
-        expect(planPasses({ width: 200, height: 100 }, alike)).toMatchObject([
-            { width: 400, height: 200 },
-        ]);
+    test('a box and its tilt map back from any zoom, tile, angle and mirror', () => {
+        const face = { x: 30, y: 50, w: 20, h: 20 };
+        fc.assert(
+            fc.property(photos, levels, (photo, level) => {
+                const pass = passesOver(previewOf(photo), level, TILE).at(-1);
+                const seen = { ...seenIn(pass, face), angle: level.mirrored ? -0.2 : 0.2 };
+                const placed = placeBox(seen, pass, previewOf(photo), photo);
+                Object.entries({ ...face, angle: level.angle + 0.2 }).forEach(([key, value]) =>
+                    expect(placed[key]).toBeCloseTo(value, 5),
+                );
+            }),
+        );
+    });
+
+    test('a face that several tiles see, whole or in part, comes out once and whole', () => {
+        const photo = photoOf({ width: 1600, height: 1200 });
+        const preview = previewOf(photo);
+        const passes = [0.5, 2.5].flatMap((zoom) =>
+            passesOver(preview, { zoom, angle: 0 }, { side: 1200, overlap: 200 }),
+        );
+        fc.assert(
+            fc.property(between(1, 1090), between(1, 690), between(20, 500), (x, y, side) => {
+                const face = { x, y, w: side, h: side };
+                const boxes = passes.flatMap((pass) => {
+                    const area = rectAround(
+                        pass.centre,
+                        pass.width / pass.zoom,
+                        pass.height / pass.zoom,
+                    );
+                    const part = intersect(face, area);
+                    return part ? [placeBox(seenIn(pass, part), pass, preview, photo)] : [];
+                });
+                const found = facesFrom(photo, mergeBoxes(boxes), 0.5);
+                expect(found).toHaveLength(1);
+                expect(found[0].bounds.w / (1.3 * side)).toBeCloseTo(1, 1);
+                expect(distance(centreOf(found[0].bounds), centreOf(face))).toBeLessThan(side / 20);
+            }),
+        );
     });
 });
 
-test('a box maps back from any zoom, tile, turn and mirror', () => {
-    const box = { x: 30, y: 50, w: 20, h: 35 };
-    fc.assert(
-        fc.property(previews, levels, (preview, level) => {
-            for (const pass of planPasses(preview, [level])) {
-                expectNear(placeBox(seenIn(pass, box), pass, preview), box);
-            }
-        }),
-    );
-});
-
-test('a face that several tiles see, whole or in part, comes out once and whole', () => {
-    const preview = { width: 1600, height: 1200 };
-    const photo = { width: 3200, height: 2400, preview };
-    const passes = planPasses(preview, [
-        { size: 1400, maxZoom: 4 },
-        { size: 3500, maxZoom: 4, tile: 1200, overlap: 200 },
-    ]);
-    fc.assert(
-        fc.property(between(1, 1090), between(1, 690), between(20, 500), (x, y, side) => {
-            const face = { x, y, w: side, h: side };
-            const results = passes.map((pass) => {
-                const part = intersect(face, pass.area);
-                return part ? [seenIn(pass, part)] : [];
-            });
-            const found = facesFrom(photo, passes, results);
-            expect(found).toHaveLength(1);
-            expect(found[0].bounds.w / (2.6 * side)).toBeCloseTo(1, 1);
-            expect(centreOf(found[0].bounds).x / side).toBeCloseTo(
-                (2 * centreOf(face).x) / side,
-                1,
-            );
-        }),
-    );
-});
+const PHOTO = photoOf({ width: 1000, height: 1000 });
+const found = (...boxes) =>
+    facesFrom(PHOTO, mergeBoxes(boxes.map((box) => ({ angle: 0, confidence: 1, ...box }))), 0.5);
 
 describe('merging', () => {
     const box = (x, side, confidence, level = 0) => ({
@@ -128,7 +166,7 @@ describe('merging', () => {
         confidence,
         level,
     });
-    const count = (...boxes) => mergeBoxes(boxes, 0.5).length;
+    const count = (...boxes) => found(...boxes).length;
 
     test('a face under 0.5 is dropped, and one at 0.5 is kept', () => {
         expect([count(box(0, 50, 0.49)), count(box(0, 50, 0.5))]).toEqual([0, 1]);
@@ -150,16 +188,34 @@ describe('merging', () => {
 });
 
 describe('bounds', () => {
-    const preview = { width: 1000, height: 1000 };
-    const passes = planPasses(preview, [{ size: 1000, maxZoom: 1 }]);
-    const found = (box) =>
-        facesFrom({ ...preview, preview }, passes, [[{ ...box, confidence: 1 }]]);
+    test('a face cut by an edge is covered right along that edge, at any tilt', () => {
+        fc.assert(
+            fc.property(between(-180, 180), between(80, 200), (degrees, w) => {
+                const [face] = found({ x: 0, y: 400, w, h: 200, angle: (degrees * Math.PI) / 180 });
+                expect([400, 600].filter((y) => !inFace(face, { x: 0, y }))).toEqual([]);
+            }),
+        );
+    });
 
-    test('a face cut by an edge is covered right along that edge', () => {
-        const [{ bounds }] = found({ x: 0, y: 400, w: 100, h: 200 });
-        expect(bounds.x).toBeLessThan(0);
-        expect(inEllipse(bounds, { x: 0, y: 400 })).toBe(true);
-        expect(inEllipse(bounds, { x: 0, y: 600 })).toBe(true);
+    test('a turned ellipse holds the whole of what was boxed, even if its tilt is wrong', () => {
+        fc.assert(
+            fc.property(
+                between(-180, 180),
+                between(40, 100),
+                between(40, 100),
+                share,
+                (degrees, w, h, turn) => {
+                    const [face] = found({
+                        ...rectAround({ x: 500, y: 500 }, w, h),
+                        angle: (degrees * Math.PI) / 180,
+                    });
+                    const [cos, sin] = [Math.cos, Math.sin].map((of) => of(2 * Math.PI * turn));
+                    expect(inFace(face, { x: 500 + (cos * w) / 2, y: 500 + (sin * h) / 2 })).toBe(
+                        true,
+                    );
+                },
+            ),
+        );
     });
 
     test('a box under 4 px, or off the photo, is no face', () => {
