@@ -4,12 +4,15 @@ import pTimeout from 'p-timeout';
 import { SECOND } from '../utilities/durations';
 import reportError from '../utilities/reportError';
 import detector from './detector';
+import { downloadCodecs } from './images/download';
 
 const TAB_LOCK = 'face-blur';
 const OTHER_TAB = 'Face Blur is already open in another tab. Close that tab to carry on here.';
 
-// How long Home waits for the detector's files once the app's own have come.
+// How long Home waits for the detector and the codecs once the rest of the app has come.
 const WARM_UP_PATIENCE = 10 * SECOND;
+
+const report = (error) => reportError(error, 'fetching the detector and the codecs');
 
 function showNotice(message) {
     const notice = Object.assign(document.createElement('p'), { textContent: message });
@@ -38,15 +41,13 @@ async function waitToBeOnlyTab() {
 }
 
 export default {
-    // The detector is fetched before Home shows, so that from then on no connection is needed.
+    // The detector and the codecs are fetched before Home shows, so that after it no connection is needed.
     async start(loadApp) {
         await waitToBeOnlyTab();
-        const warmingUp = detector.warmUp();
+        const warmingUp = Promise.all([detector.warmUp(), downloadCodecs()]).catch(report);
         await LoadSkiaWeb({ locateFile: (file) => `runtime/${file}` });
         const App = loadApp();
-        await pTimeout(warmingUp, WARM_UP_PATIENCE).catch((error) =>
-            reportError(error, 'fetching the face detector'),
-        );
+        await pTimeout(warmingUp, WARM_UP_PATIENCE).catch(report);
         registerRootComponent(App);
     },
 };

@@ -1,4 +1,5 @@
 const { basename, dirname, resolve } = require('node:path');
+const { makeHeic } = require('../support/heic');
 const { decode, sample, sampleAt } = require('../support/photos');
 const serve = require('../support/serve');
 const { drive, expect, test } = require('./driver');
@@ -25,7 +26,7 @@ test('the build works from a folder below the root of a site', async ({ app, pag
     }
 });
 
-test('once Home has loaded, a photo is searched and saved with no connection', async ({
+test('once Home has loaded, photos are searched and saved with no connection', async ({
     app,
     page,
 }) => {
@@ -37,6 +38,11 @@ test('once Home has loaded, a photo is searched and saved with no connection', a
     await app.open(photo);
     await expect(app.faces()).toHaveCount(3);
     expect(await decode(await app.save())).toMatchObject({ width: 640 });
+
+    await app.press('Finish');
+    await app.pick((await makeHeic()).file, photo);
+    await expect(page.getByRole('button', { name: /^Photo 1, Ready/ })).toBeVisible();
+    await expect(page.getByRole('button', { name: /^Photo 2, Ready, 3 faces/ })).toBeVisible();
 });
 
 test('a second tab waits for the first, whose work is safe', async ({ app, page, context }) => {

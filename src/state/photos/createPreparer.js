@@ -1,4 +1,5 @@
 import detectFaces from '../../photo/detection/detectFaces';
+import { restDetector } from '../../photo/detection/scanPasses';
 import { UNREADABLE } from '../../photo/files/failures';
 import { importPhoto } from '../../photo/files/importPhoto';
 import reportError from '../../utilities/reportError';
@@ -61,12 +62,13 @@ export default function createPreparer(queue) {
         [queue.find(openId), ...queue.all()].find((photo) => photo && isWaiting(photo));
 
     async function run() {
-        if (!isRunning) {
+        if (!isRunning && next()) {
             isRunning = true;
             for (let photo = next(); photo && !isStopped; photo = next()) {
                 await (isImported(photo) ? search(photo) : makeCopies(photo));
             }
             isRunning = false;
+            restDetector();
         }
     }
 

@@ -7,6 +7,7 @@ import { device } from '../doubles/files';
 import {
     button,
     choose,
+    editorReady,
     face,
     findText,
     launch,
