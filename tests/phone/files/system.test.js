@@ -146,7 +146,12 @@ describe('cleaning up', () => {
         await stage(jpeg);
         litter();
         const [photo] = await Promise.all([importPhoto('a'), clearTemporaryFiles()]);
-        expect(device.files()).toEqual([photo.sourceUri, photo.preview.name, photo.tagsName]);
+        expect(device.files()).toEqual([
+            'photos/a/picked',
+            photo.sourceUri,
+            photo.preview.name,
+            photo.tagsName,
+        ]);
     });
 
     test('a launch keeps only the photos in the queue', async () => {

@@ -6,7 +6,14 @@ import { device } from '../doubles/files';
 import { button, choose, editorReady, findText, launch, press, until } from '../driver';
 import { launchWithSavesUsed, paywallGone, paywallOpen } from '../plan/steps';
 import { visibleFaces } from '../screens/steps';
-import { createHold, pickWidths, pressSystemBack, SAVE_ALL, savedWidths } from './steps';
+import {
+    createHold,
+    pickWidths,
+    pressSystemBack,
+    queueTwoAndEditOne,
+    SAVE_ALL,
+    savedWidths,
+} from './steps';
 
 const isAndroid = Platform.OS === 'android';
 const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {});
@@ -131,12 +138,7 @@ test.each([
 
 test("Back dismisses the queue's questions, and changes nothing", async () => {
     await launch();
-    await pickWidths(160, 168);
-    await press(/^Photo 1/);
-    await editorReady();
-    await press('All off');
-    await press('Done');
-    await press('Keep in queue');
+    await queueTwoAndEditOne();
 
     await press(SAVE_ALL);
     await dismissQuestion('Cancel');

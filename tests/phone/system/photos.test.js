@@ -6,7 +6,14 @@ import { device } from '../doubles/files';
 import { button, choose, editorReady, findText, launch, press, relaunch, until } from '../driver';
 import { savesUsed } from '../plan/steps';
 import { LEFT, rowOf, rows, rowsBecome, statesIn, storedPhotos } from '../screens/steps';
-import { createHold, pickWidths, SAVE_ALL, savedWidths, setAppState } from './steps';
+import {
+    createHold,
+    pickWidths,
+    queueTwoAndEditOne,
+    SAVE_ALL,
+    savedWidths,
+    setAppState,
+} from './steps';
 
 const isAndroid = Platform.OS === 'android';
 
@@ -78,12 +85,7 @@ test('with all access off, a photo can still be picked and shared, and no copy s
 });
 
 test('discarding an edited queue leaves no file and no record', async () => {
-    await pickWidths(160, 168);
-    await press(/^Photo 1/);
-    await editorReady();
-    await press('All off');
-    await press('Done');
-    await press('Keep in queue');
+    await queueTwoAndEditOne();
     expect(device.files()).not.toEqual([]);
     await press('Clear');
     await choose('Discard');

@@ -8,7 +8,7 @@ import oneAtATime from '../../../src/photo/files/oneAtATime';
 import { decode } from '../../support/photos';
 import { mlKit } from '../doubles/faceDetection';
 import { device } from '../doubles/files';
-import { launch, pause, pick } from '../driver';
+import { editorReady, launch, pause, pick, press } from '../driver';
 import { chequers, LEFT, statesIn } from '../screens/steps';
 
 export const SAVE_ALL = 'Blur all faces & save all';
@@ -17,6 +17,15 @@ export const SAVE_ALL = 'Blur all faces & save all';
 export async function pickWidths(...widths) {
     mlKit.answer([LEFT]);
     await pick(...(await Promise.all(widths.map((width) => chequers({ width, height: 120 })))));
+}
+
+export async function queueTwoAndEditOne() {
+    await pickWidths(160, 168);
+    await press(/^Photo 1/);
+    await editorReady();
+    await press('All off');
+    await press('Done');
+    await press('Keep in queue');
 }
 
 // The widths of the photos in the library, every one of which must have its face covered.
