@@ -1,10 +1,10 @@
-import { ImageFormat } from '@shopify/react-native-skia';
+import { ImageFormat, Skia } from '@shopify/react-native-skia';
 import files from './files';
 import graphics from './graphics';
 import { filterFromSrgb } from './images/colours';
 import requireSize from './images/requireSize';
 import skiaCodec from './images/skiaCodec';
-import { scoped, sizeOf } from './skia';
+import { imagePaint, scoped, sizeOf } from './skia';
 import skiaPen from './skiaPen';
 
 export default {
@@ -35,14 +35,16 @@ export default {
         }
     },
 
-    // Resolves with a JPEG data URI of an opaque image, with what `paint(pen)` draws over it. To the pen
-    // the image has the size `span`. Neither the image nor `paint` is used once this has returned.
-    async paintOver(image, { span, quality, paint }) {
+    // Resolves with a JPEG data URI of this `size`: a stored picture on a backdrop, and over it what
+    // `paint(pen)` draws at once. The picture is given as { name, image }, and to the pen measures `span`.
+    async paintOver({ image }, { size, span, backdrop, quality, paint }) {
         return scoped((own) => {
-            const surface = own(graphics.makeSurface(image.width(), image.height()));
+            const surface = own(graphics.makeSurface(size.width, size.height));
             const canvas = surface.getCanvas();
-            canvas.drawImage(image, 0, 0);
-            canvas.scale(image.width() / span.width, image.height() / span.height);
+            const area = { x: 0, y: 0, w: size.width, h: size.height };
+            canvas.drawColor(Skia.Color(backdrop));
+            canvas.drawPaint(own(imagePaint({ image, area, isSmooth: true })));
+            canvas.scale(size.width / span.width, size.height / span.height);
             paint(skiaPen(canvas));
             const jpeg = own(surface.makeImageSnapshot()).encodeToBase64(
                 ImageFormat.JPEG,

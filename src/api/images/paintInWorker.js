@@ -1,6 +1,11 @@
+import { AlphaType } from '@shopify/react-native-skia';
 import { transfer } from 'comlink';
-import { placement, sizeOf } from '../skia';
-import toImageData from './toImageData';
+import { pixelFormat, placement, sizeOf } from '../skia';
+
+function toImageData(image) {
+    const format = { ...pixelFormat(sizeOf(image)), alphaType: AlphaType.Unpremul };
+    return new ImageData(new Uint8ClampedArray(image.readPixels(0, 0, format)), format.width);
+}
 
 // A pen that posts each fill, as drawFills.js takes it.
 function postingPen(port) {

@@ -11,6 +11,9 @@ import stroke from './stroke';
 // Only this file asks which kind a shape is. A new kind is one more module in this table.
 const KINDS = { rect: rectangle, ellipse, stroke };
 
+// Skia works in single precision, which far beyond this many pixels would misplace an edge.
+const FARTHEST = 1e6;
+
 export function shapeName(shape) {
     return KINDS[shape.kind].name;
 }
@@ -30,8 +33,9 @@ export function isSound(shape) {
         return false;
     }
     const { bounds, angle = 0 } = shape;
+    const isInRange = (value) => Number.isFinite(value) && Math.abs(value) <= FARTHEST;
     return (
-        [bounds.x, bounds.y, bounds.w, bounds.h, angle].every((value) => Number.isFinite(value)) &&
+        [bounds.x, bounds.y, bounds.w, bounds.h, angle].every(isInRange) &&
         bounds.w > 0 &&
         bounds.h > 0 &&
         (angle === 0 || canTurn(shape)) &&

@@ -4,7 +4,8 @@ import { scoped } from '../../api/skia';
 import { rectOf } from '../../editing/geometry';
 import drawCovers from './drawCovers';
 import { withSource } from './loadSource';
-import paintPart from './paintPart';
+import paintPart, { sizeOfPart } from './paintPart';
+import { BACKDROP } from './pictures';
 
 const QUALITY = 88;
 
@@ -21,14 +22,17 @@ export function renderPart(source, covers, rect, longest) {
 
 // Resolves with the same for a whole photo. In a browser, most of this work is done off the page's thread.
 export function renderPhoto(photo, covers, longest) {
-    const scale = longest / Math.max(photo.width, photo.height);
+    const { width, height } = photo;
     return withSource(photo, (source) =>
-        scoped((own) =>
-            painter.paintOver(own(paintPart(source, [], rectOf(source), scale)), {
-                span: { width: source.width, height: source.height },
+        painter.paintOver(
+            { name: photo.preview.name, image: source.image },
+            {
+                size: sizeOfPart(source, rectOf(source), longest / Math.max(width, height)),
+                span: { width, height },
+                backdrop: BACKDROP,
                 quality: QUALITY / 100,
                 paint: (pen) => drawCovers(pen, source, covers),
-            }),
+            },
         ),
     );
 }

@@ -131,6 +131,7 @@ test('damaged shapes are not sound', () => {
         box(0, 0, 9, 9, 'constructor'),
         box(0, NaN, 9, 9),
         box(0, 0, 0, 9),
+        box(-1e30, 0, 2e30, 9),
         { ...box(0, 0, 9, 9), angle: null },
         { ...dot, points: [] },
         { ...dot, points: [null] },

@@ -1,1 +1,0 @@
-export { MIN_SIDE } from './shapes';
