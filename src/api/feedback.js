@@ -1,12 +1,15 @@
 import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
+import reportError from '../utilities/reportError';
 
 const announce = async (message) => AccessibilityInfo.announceForAccessibility(message);
 
 export default {
-    // A light haptic. A phone without a motor rejects, which is of no concern.
+    // A light haptic. A phone without a motor rejects.
     async tick() {
-        await Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light).catch(() => {});
+        await Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light).catch((error) =>
+            reportError(error, 'playing a haptic'),
+        );
     },
 
     // Speaks a message through the screen reader, if one is on.

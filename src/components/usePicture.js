@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { coversOf } from '../editing/covers';
 import { renderPhoto } from '../photo/drawing/renderPicture';
+import reportError from '../utilities/reportError';
 
 // The photo with its covers, as { uri } or { error }. Empty while it is drawn, so that an earlier
 // edit's picture never stands in for this one's. Nothing is drawn while `isWanted` is false.
@@ -17,7 +18,10 @@ export default function usePicture(photo, longest, isWanted = true) {
         renderPhoto({ preview, width, height }, coversOf(edit), longest)
             .then(
                 (uri) => ({ uri }),
-                (error) => ({ error }),
+                (error) => {
+                    reportError(error, 'drawing a picture');
+                    return { error };
+                },
             )
             .then((result) => !job.signal.aborted && setPicture({ ...result, edit }));
         return () => job.abort();
