@@ -98,7 +98,7 @@ export function dismissFace(edit, id) {
 }
 
 // Whether new regions get the style of the region with this id.
-export function handsOnStyle(edit, id) {
+export function hasBrushStyle(edit, id) {
     const isRegion = edit.regions.some((region) => region.id === id);
     return isRegion && edit.brushStyle !== null && isSameStyle(edit.brushStyle, styleOf(edit, id));
 }
@@ -118,7 +118,7 @@ export function setStyle(edit, style, id) {
         });
     }
     return record(edit, 'setStyle', {
-        brushStyle: handsOnStyle(edit, id) ? style : edit.brushStyle,
+        brushStyle: hasBrushStyle(edit, id) ? style : edit.brushStyle,
         faces: changeOne(edit.faces, id, { styleOverride: style, enabled: true }),
         regions: changeOne(edit.regions, id, { styleOverride: style }),
     });

@@ -11,11 +11,21 @@ import orderFaces from './orderFaces';
 // Two boxes are the same face when they share this much of the area that they span together.
 const SAME_FACE_OVERLAP = 0.35;
 
+// A face that was added by hand stands for a result only if it hides this much of the result's box.
+const HIDES_RESULT = 0.7;
+
+// A close look that is less sure than this may enlarge a cover, but not shrink it.
+const SURE = 0.5;
+
+const areaOf = (box) => (box ? box.w * box.h : 0);
+
 function overlapOf(a, b) {
-    const shared = intersect(a, b);
-    const area = shared ? shared.w * shared.h : 0;
-    return area / (a.w * a.h + b.w * b.h - area);
+    const shared = areaOf(intersect(a, b));
+    return shared / (areaOf(a) + areaOf(b) - shared);
 }
+
+const hides = (face, { bounds }) =>
+    areaOf(intersect(face.bounds, bounds)) >= HIDES_RESULT * areaOf(bounds);
 
 // Returns a function that gives ids which nothing in the edit uses, its undo and redo steps included.
 export function unusedFaceIds(edit) {
@@ -44,6 +54,7 @@ export function newFace(id, { bounds, angle = 0, confidence }, foundAt) {
 function matchResults(results, known) {
     const pairs = results.flatMap((result) =>
         known
+            .filter((face) => face.foundAt || hides(face, result))
             .map((face) => ({
                 result,
                 face,
@@ -62,6 +73,20 @@ function matchResults(results, known) {
     return matches;
 }
 
+// The search has found a face that the user had added. It stays as it is, but undoing its step or
+// discarding the edit must now leave the search's face behind.
+function withResultBehind(edit, [result, { id, foundAt }]) {
+    const step = edit.undoStack.find((each) => each.type === 'addFace' && idsIn(each)[0] === id);
+    return foundAt || !step
+        ? edit
+        : amendAddedFace(
+              edit,
+              step,
+              { foundAt: result.bounds },
+              newFace(id, result, result.bounds),
+          );
+}
+
 // Takes in everything that the search has found so far, in place of its earlier results.
 export function withFaces(edit, results) {
     const inHistory = new Set(stepsOf(edit).flatMap(idsIn));
@@ -77,19 +102,22 @@ export function withFaces(edit, results) {
     const found = orderFaces(results)
         .filter((result) => !matches.has(result) || !isDecided(matches.get(result)))
         .map((result) => newFace(matches.get(result)?.id ?? nextId(), result, result.bounds));
-    return { ...edit, faces: orderFaces([...edit.faces.filter(isDecided), ...found]) };
+    const faces = orderFaces([...edit.faces.filter(isDecided), ...found]);
+    return [...matches].reduce(withResultBehind, { ...edit, faces });
 }
 
-// Fits a face that was added by hand to what a close look found there. It stays as it is when the
-// user has changed it since, or when the result is a face that the edit already has.
-export function fitAddedFace(edit, id, { bounds, angle, confidence }) {
-    const face = edit.faces.find((each) => each.id === id);
-    const steps = stepsOf(edit).filter((step) => idsIn(step).includes(id));
+// Fits the face that `step` added to what a close look found there. It stays as it is when the user has
+// changed it since, or when the result is a face that the edit already has.
+export function fitAddedFace(edit, step, { bounds, angle, confidence }) {
+    const [id] = idsIn(step);
+    const isAsAdded =
+        edit.undoStack.includes(step) &&
+        stepsOf(edit).every((each) => each === step || !idsIn(each).includes(id));
     const isNeighbour = edit.faces.some(
-        (other) => other !== face && overlapOf(other.bounds, bounds) >= SAME_FACE_OVERLAP,
+        (other) => other.id !== id && overlapOf(other.bounds, bounds) >= SAME_FACE_OVERLAP,
     );
-    if (!face || isNeighbour || steps.length !== 1 || steps[0].type !== 'addFace') {
-        return edit;
-    }
-    return amendAddedFace(edit, steps[0], { ...face, bounds, angle, confidence });
+    const isSafe = confidence >= SURE || areaOf(bounds) >= areaOf(step.after.faces[id].bounds);
+    return isAsAdded && isSafe && !isNeighbour
+        ? amendAddedFace(edit, step, { bounds, angle, confidence })
+        : edit;
 }

@@ -78,11 +78,17 @@ export const idsIn = (step) => Object.keys({ ...step.after.faces, ...step.after.
 
 export const stepsOf = (edit) => [...edit.undoStack, ...edit.redoStack];
 
-// Changes a face as though `step`, which added it, had added it that way.
-export function amendAddedFace(edit, step, face) {
-    const after = { faces: { [face.id]: face } };
-    const undoStack = edit.undoStack.map((each) => (each === step ? { ...step, after } : each));
-    return { ...applyChanges(edit, after), undoStack };
+// Changes a face that `step` added, as though it had been added that way. Undoing the step then leaves
+// `replacement` in its place, or with none no face.
+export function amendAddedFace(edit, step, fields, replacement = null) {
+    const [id] = idsIn(step);
+    const amended = {
+        ...step,
+        before: { faces: { [id]: replacement } },
+        after: { faces: { [id]: { ...step.after.faces[id], ...fields } } },
+    };
+    const undoStack = edit.undoStack.map((each) => (each === step ? amended : each));
+    return { ...applyChanges(edit, { faces: { [id]: fields } }), undoStack };
 }
 
 // Applies one side of the newest step on the stack `from`, and moves the step to the stack `to`.

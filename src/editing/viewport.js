@@ -58,7 +58,7 @@ export function openingView(stage) {
 // The view nearest to showing the source point `anchor` at the screen point `at`. The photo always
 // reaches the stage's centre, and settles into its fit as the zoom nears 1. Along a side that it
 // fills exactly it stays put, so a long photo scrolls straight.
-export function viewWith(anchor, at, wantedScale, stage) {
+function viewWith(anchor, at, wantedScale, stage) {
     const fit = fitView(stage);
     const scale = clamp(wantedScale, fit.scale, closestScale(stage));
     const place = (wanted, side, room) => {

@@ -3,11 +3,12 @@ import { idsIn } from '../history';
 import { toPhoto } from '../viewport';
 import { faceAt } from './hitTest';
 import { guessFaceBounds, middleOfView, stepAside } from './newShapes';
-import { deselected, selected } from './selection';
+import { deselected, selected, withoutHandles } from './selection';
 
 function withFaceAdded(state, bounds) {
     const edit = addFace(state.edit, bounds);
-    return { ...deselected(state), edit, currentId: idsIn(edit.undoStack.at(-1))[0] };
+    const [id] = idsIn(edit.undoStack.at(-1));
+    return { ...withoutHandles(state, id), edit, currentId: id };
 }
 
 const acceptOffer = (state) => (state.offer ? withFaceAdded(state, state.offer.bounds) : state);

@@ -93,7 +93,10 @@ const ACTIONS = {
     tap(state, tap) {
         const action = meaningOfTap(state, tap);
         const next = action ? ACTIONS[action.type](state, { ...tap, ...action }) : state;
-        return { ...next, lastTap: { at: tap.at, time: tap.time, type: action?.type } };
+        return {
+            ...next,
+            lastTap: { at: tap.at, time: tap.time, type: (action ?? state.lastTap)?.type },
+        };
     },
 
     zoom: (state, { at }) => ({ ...state, cameraMove: { type: 'zoom', at } }),

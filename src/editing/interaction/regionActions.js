@@ -5,7 +5,7 @@ import { canTurn, moveBy, paintsOn, resize } from '../shapes';
 import { toPhoto } from '../viewport';
 import { turnBy } from './handles';
 import { droppedShape, middleOfView, stepAside } from './newShapes';
-import { deselected, selected } from './selection';
+import { deselected, selected, withoutHandles } from './selection';
 
 const ORIGIN = { x: 0, y: 0 };
 
@@ -25,13 +25,6 @@ function withRegionAdded(state, shape, stage, select, style) {
     const edit = addRegion(state.edit, shape, style);
     return select({ ...state, edit }, edit.regions.at(-1).id);
 }
-
-// What a finger makes gets no handles, so that the next touch cannot catch one by accident. An open
-// style sheet does turn to it.
-const withoutHandles = (state, id) => ({
-    ...deselected(state),
-    selectedId: state.isStyling ? id : null,
-});
 
 const draw = (state, { shape, stage }) => withRegionAdded(state, shape, stage, withoutHandles);
 

@@ -8,3 +8,10 @@ export const selected = (state, id) => ({
     hasHandles: true,
     currentId: id,
 });
+
+// What a finger makes gets no handles, so that the next touch cannot catch one by accident. An open
+// style sheet does turn to it.
+export const withoutHandles = (state, id) => ({
+    ...deselected(state),
+    selectedId: state.isStyling ? id : null,
+});

@@ -8,35 +8,35 @@ const DOUBLE_TAP_MS = 320;
 const DOUBLE_TAP_SLOP = 24;
 
 // A tap on bare photo always hides something, whatever is selected.
-function withBrush({ edit, selectedId }, { spot, isOnPhoto, repeats }) {
+function withBrush({ edit, selectedId }, { spot, isOnPhoto, firstTapType }) {
     const region = regionAt(edit.regions, spot, selectedId);
     if (region) {
         // The second half of a double tap is no deliberate tap on the cover that the first dropped.
-        return repeats === 'drop' ? null : { type: 'select', id: region.id };
+        return firstTapType === 'drop' ? null : { type: 'select', id: region.id };
     }
     return { type: isOnPhoto ? 'drop' : 'deselect' };
 }
 
 // While the user looks for missed faces, no tap uncovers anybody.
-function whileAddingFaces({ edit }, { spot, isOnPhoto, repeats }) {
+function whileAddingFaces({ edit }, { spot, isOnPhoto, firstTapType }) {
     const face = faceCentredAt(edit.faces, spot);
     if (face) {
-        return repeats === 'addFace' ? null : { type: 'select', id: face.id };
+        return firstTapType === 'addFace' ? null : { type: 'select', id: face.id };
     }
     return { type: isOnPhoto ? 'addFace' : 'deselect' };
 }
 
 function amongFaces(
     { edit, selectedId, isStyling, offer },
-    { at, view, spot, isOnPhoto, repeats },
+    { at, view, spot, isOnPhoto, firstTapType },
 ) {
-    if (repeats === 'offerFace') {
+    if (firstTapType === 'offerFace') {
         return { type: 'zoom' };
     }
     const hit = faceAt(edit.faces, at, view);
     if (hit) {
         const type = hit.isCertain && !isStyling ? 'toggleFace' : 'select';
-        return repeats === 'acceptOffer' ? null : { type, id: hit.face.id };
+        return firstTapType === 'acceptOffer' ? null : { type, id: hit.face.id };
     }
     const region = regionAt(edit.regions, spot, selectedId);
     if (region) {
@@ -59,7 +59,7 @@ const BY_MODE = {
     brush: withBrush,
 };
 
-// The modes get `repeats`: for the second tap of a double tap, the type of the first one's action.
+// The modes get `firstTapType`: for the second tap of a double tap, the type of the first one's action.
 export default function meaningOfTap(state, { at, time, view, stage }) {
     const { lastTap } = state;
     const isSecond =
@@ -72,6 +72,6 @@ export default function meaningOfTap(state, { at, time, view, stage }) {
         view,
         spot,
         isOnPhoto: !distanceToRect(spot, rectOf(stage.photo)),
-        repeats: isSecond ? lastTap.type : null,
+        firstTapType: isSecond ? lastTap.type : null,
     });
 }

@@ -18,12 +18,12 @@ export default function useFaceFitting(photo) {
         if (step?.type !== 'addFace' || stepsOf(before).includes(step)) {
             return;
         }
-        const { id, bounds } = findTarget(after, idsIn(step)[0]);
+        const { bounds } = findTarget(after, idsIn(step)[0]);
         try {
             const found = await findFaceAt(photo, centreOf(bounds), bounds.w);
             // Once the user has gone on to Export, the picture that they approved must not change.
             if (found && navigation.isFocused()) {
-                queue.edit(photo.id, (edit) => fitAddedFace(edit, id, found));
+                queue.edit(photo.id, (edit) => fitAddedFace(edit, step, found));
             }
         } catch (error) {
             reportError(error, 'fitting an added face');

@@ -2,7 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { coversOf } from '../../../editing/covers';
-import { handsOnStyle, isFace, styleOf } from '../../../editing/edit';
+import { hasBrushStyle, isFace, styleOf } from '../../../editing/edit';
 import { hasWeakCover } from '../../../editing/weakCovers';
 import { nameOf } from '../../../editing/wording';
 import { palette, shared } from '../../../styles/theme';
@@ -16,7 +16,7 @@ import PanelButton from './PanelButton';
 export default function StyleSheetPanel({ editor, size }) {
     const { edit, selected, dispatch } = editor;
     const id = selected?.id;
-    const isHandedOn = handsOnStyle(edit, id);
+    const isHandedOn = hasBrushStyle(edit, id);
     const isWeak = useMemo(() => hasWeakCover(coversOf(edit), size, id), [edit, size, id]);
 
     const drop = useSharedValue(60);
