@@ -25,7 +25,8 @@ export default function Export({ navigation, route }) {
     const settings = useApp((state) => state.settings);
     const details = useRef(null);
 
-    const finish = () => navigation.popTo(fromQueue ? 'BatchQueue' : 'Home');
+    const nextScreen = fromQueue ? 'BatchQueue' : 'Home';
+    const finish = () => navigation.popTo(nextScreen);
     const { way, phase, message, isBusy, deliver, reset } = useDelivery(id, (done) => {
         if (fromQueue && done === 'save') {
             notices.toast('Saved');
@@ -33,9 +34,9 @@ export default function Export({ navigation, route }) {
         }
     });
 
-    // Android's Back waits for the delivery. `finish` does not: it runs before `isBusy` has cleared.
+    // No way leads back to the Editor during a delivery. `finish` runs before `isBusy` has cleared.
     usePreventRemove(isBusy, ({ data: { action } }) => {
-        if (action.type === 'POP_TO') {
+        if (action.payload?.name === nextScreen) {
             navigation.dispatch(action);
         }
     });
