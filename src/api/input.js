@@ -22,7 +22,7 @@ export default {
     // The pointer type of touches that stand for key presses. A phone has none.
     keyPointer: null,
 
-    // Cuts off what overflows a view, for good.
+    // Clips a view's overflow.
     clipped: { overflow: 'hidden' },
 
     // These return a function that stops listening.

@@ -10,7 +10,7 @@ function release({ image }) {
     });
 }
 
-// The photo's screen copy for as long as the Editor is open, as { source } or { error }.
+// The photo's screen copy while the component is mounted, as { source } or { error }.
 export default function useSource({ preview, width, height }) {
     const [result, setResult] = useState({});
 

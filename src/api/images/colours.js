@@ -6,6 +6,7 @@ import range from 'lodash/range';
 import { join, textAt, viewOf } from '../../utilities/bytes';
 import { scoped } from '../skia';
 import { isPng, isProfileSegment, readChunks, readSegments } from './fileParts';
+import reportError from '../../utilities/reportError';
 
 // A colour space's primaries: the XYZ of its red, green and blue, as an ICC profile gives them.
 const SRGB = [
@@ -56,7 +57,8 @@ function primariesOf(file) {
         const profile = profileOf(file);
         const primaries = profile?.length ? primariesIn(profile) : SRGB;
         return volumeOf(primaries) === 0 ? SRGB : primaries;
-    } catch {
+    } catch (error) {
+        reportError(error, 'reading a colour profile');
         return SRGB;
     }
 }

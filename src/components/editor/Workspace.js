@@ -8,6 +8,7 @@ import { palette } from '../../styles/theme';
 import { messageOf } from '../../utilities/UserError';
 import Banner from '../Banner';
 import Page from '../Page';
+import useReported from '../useReported';
 import useSource from '../useSource';
 import HeaderButtons from './HeaderButtons';
 import useCamera from './hooks/useCamera';
@@ -50,6 +51,7 @@ export default function Workspace({ photo, onDone }) {
     }, [request, dispatch]);
 
     const error = loadError ?? drawError;
+    useReported(error, 'drawing the photo');
     const isReady = Boolean(source && camera.stage && !error);
     const isSearching = !isPrepared(photo);
     const ModePanel = PANELS[editor.mode];

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { coversOf } from '../../editing/covers';
 import { hasWeakCover } from '../../editing/weakCovers';
 import { WEAK_STYLE } from '../../editing/wording';
@@ -10,7 +11,8 @@ import EditSummary from './EditSummary';
 // What the file will hold, and anything about it that might surprise.
 export default function ExportDetails({ photo }) {
     const { edit, mimeType, width, height } = photo;
-    const covers = coversOf(edit);
+    const covers = useMemo(() => coversOf(edit), [edit]);
+    const isWeak = useMemo(() => hasWeakCover(covers, { width, height }), [covers, width, height]);
 
     return (
         <>
@@ -32,7 +34,7 @@ export default function ExportDetails({ photo }) {
             {covers.length > 0 && hasSearchFailed(photo) && (
                 <Banner message="The search for faces failed. Check for any that still show." />
             )}
-            {hasWeakCover(covers, photo) && <Banner message={`${WEAK_STYLE}.`} />}
+            {isWeak && <Banner message={`${WEAK_STYLE}.`} />}
         </>
     );
 }

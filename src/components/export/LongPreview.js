@@ -5,6 +5,7 @@ import { coversOf } from '../../editing/covers';
 import { intersect, rectOf } from '../../editing/geometry';
 import renderDetail from '../../photo/drawing/renderDetail';
 import { shared } from '../../styles/theme';
+import useReported from '../useReported';
 import PreviewStatus from './PreviewStatus';
 
 // Each section decodes the whole photo, so they are long: this many times the photo's short side.
@@ -21,6 +22,7 @@ function sectionsOf({ width, height }) {
 function Section({ photo, rect, scale }) {
     const { edit, sourceUri, mimeType, preview, width, height } = photo;
     const [picture, setPicture] = useState({});
+    useReported(picture.error, 'drawing the preview');
     // In steps of a half, so that a small change of the room draws nothing again.
     const sharpness = Math.min(1, 2 ** Math.ceil(Math.log2(scale * PixelRatio.get())));
 

@@ -3,12 +3,15 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { shared } from '../../styles/theme';
 import AppText from '../AppText';
 import FaceThumb, { THUMB_LIST } from '../FaceThumb';
+import useReported from '../useReported';
 import useSource from '../useSource';
+import PreviewStatus from './PreviewStatus';
 
 // The faces that the saved file will show. A tap on one returns to it in the Editor.
 export default function VisibleFaces({ photo, dispatch }) {
     const { faces } = photo.edit;
-    const { source } = useSource(photo);
+    const { source, error } = useSource(photo);
+    useReported(error, 'drawing the visible faces');
     const goTo = useCallback(({ id }) => dispatch({ type: 'goTo', id }), [dispatch]);
 
     return (
@@ -16,6 +19,7 @@ export default function VisibleFaces({ photo, dispatch }) {
             <AppText variant="small" maxFontSizeMultiplier={1.3}>
                 Will show
             </AppText>
+            {error && <PreviewStatus error={error} />}
             {source && (
                 <FlatList
                     {...THUMB_LIST}

@@ -163,7 +163,6 @@ export const startImport = (photo) =>
 export const showPlaceholder = (photo, placeholderName) => ({
     ...photo,
     placeholderName,
-    firstLook: placeholderName,
 });
 
 export const finishImport = (photo, copies) =>

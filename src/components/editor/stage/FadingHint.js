@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import Animated, {
+    ReduceMotion,
     useAnimatedStyle,
     useSharedValue,
     withDelay,
@@ -11,7 +12,10 @@ import StageNote from './StageNote';
 export default function FadingHint({ message }) {
     const opacity = useSharedValue(1);
     const fading = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-    useEffect(() => opacity.set(withDelay(3500, withTiming(0, { duration: 500 }))), [opacity]);
+    useEffect(
+        () => opacity.set(withDelay(3500, withTiming(0, { duration: 500 }), ReduceMotion.Never)),
+        [opacity],
+    );
 
     return (
         <Animated.View aria-hidden pointerEvents="none" style={fading}>

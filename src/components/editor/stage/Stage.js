@@ -2,6 +2,7 @@ import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } fr
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
 import input from '../../../api/input';
 import LiveCanvas from '../../../api/LiveCanvas';
@@ -32,10 +33,10 @@ export default function Stage({ photo, source, camera, editor, showsOriginal, on
     const finishedDraft = useSharedValue(null);
 
     // The cover under the finger leaves the layers, and is drawn live. A new object redraws them.
-    const [lifted, setLifted] = useState({});
+    const [dragged, setDragged] = useState({});
     const covers = useMemo(
-        () => coversOf(edit).filter((cover) => cover.id !== lifted.id),
-        [edit, lifted],
+        () => coversOf(edit).filter((cover) => cover.id !== dragged.id),
+        [edit, dragged],
     );
     const liveScene = useScene({ photo, source, covers, camera, finishedDraft, onError });
 
@@ -48,22 +49,22 @@ export default function Stage({ photo, source, camera, editor, showsOriginal, on
         }, [edit]),
     );
 
-    const onStep = useLatestCallback(({ outcome, view, time, hasMoved, hadDraft, liftedId }) => {
+    const onStep = useLatestCallback(({ outcome, view, time, hasMoved, hadDraft, draggedId }) => {
         if (hasMoved) {
             settle(view);
         }
         if (outcome) {
             editor.dispatch({ ...outcome, view, time });
         }
-        if (hadDraft || liftedId) {
-            setLifted({ id: liftedId });
+        if (hadDraft || draggedId) {
+            setDragged({ id: draggedId });
         }
     });
     const gesture = useStageGesture(camera, liveTools, finishedDraft, onStep);
 
     useEffect(() => input.claimTouches(surface.current), []);
 
-    // A finger that is still down when the stage goes is never heard lifting.
+    // Unmounting in mid-touch sends no touch-up, so the touch is reset here.
     useEffect(() => () => liveTouch.set(IDLE), [liveTouch]);
 
     useWheel(surface, camera);
@@ -79,9 +80,14 @@ export default function Stage({ photo, source, camera, editor, showsOriginal, on
                 live.get(),
             );
             const draft = touch.draft ?? finished;
-            drawStage(canvas, { scene, view, touch, draft, ...tools, ...controls, ...shown });
+            // An error that leaves a worklet ends a release build.
+            try {
+                drawStage(canvas, { scene, view, touch, draft, ...tools, ...controls, ...shown });
+            } catch (error) {
+                scheduleOnRN(onError, { message: error.message });
+            }
         },
-        [watch],
+        [watch, onError],
     );
 
     return (

@@ -32,7 +32,9 @@ export default function drawStage(canvas, frame) {
         return;
     }
     const cover =
-        draft && regionCover({ styleOverride: frame.brushStyle, ...draft }, frame.globalStyle);
+        draft &&
+        draft.enabled !== false &&
+        regionCover({ styleOverride: frame.brushStyle, ...draft }, frame.globalStyle);
 
     scoped((own) => {
         const pens = createPens(own);

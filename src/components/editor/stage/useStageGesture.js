@@ -20,7 +20,7 @@ const { keyPointer } = input;
 // it was recognised, and the stock pinch drifts.
 //
 // React hears only when a gesture changes phase or has an outcome, through
-// `onStep({ outcome, view, time, hasMoved, hadDraft, liftedId })`.
+// `onStep({ outcome, view, time, hasMoved, hadDraft, draggedId })`.
 function stageGesture({ liveView, liveTouch, liveTools, finishedDraft, presses }, onStep) {
     const advance = (step) => {
         'worklet';
@@ -45,7 +45,7 @@ function stageGesture({ liveView, liveTouch, liveTools, finishedDraft, presses }
                 time: Date.now(),
                 hasMoved: !wasPressed,
                 hadDraft: Boolean(before.touch.draft),
-                liftedId: touch.original?.id,
+                draggedId: touch.original?.id,
             });
         }
     };
