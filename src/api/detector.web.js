@@ -51,9 +51,9 @@ const detector = {
     levelsFor: (photoSize) => [
         { size: 420, mirrored: true },
         { size: 210 },
-        { size: 100, mirrored: true },
         { size: 300 },
         { size: 600 },
+        { size: 100, mirrored: true },
         { size: 880 },
         // Large enough to notice faces of 40 px in photos of up to 12 MP.
         { size: clamp(0.7 * photoSize, 1760, 2400), mirrored: true },

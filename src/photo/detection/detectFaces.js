@@ -1,5 +1,6 @@
+import memoize from 'lodash/memoize';
+import noop from 'lodash/noop';
 import sumBy from 'lodash/sumBy';
-import throttle from 'lodash/throttle';
 import detector from '../../api/detector';
 import facesFrom from './facesFrom';
 import mergeBoxes, { SURE } from './mergeBoxes';
@@ -7,10 +8,10 @@ import { passesOver } from './passes';
 import planRounds, { finestZoomOf } from './planRounds';
 import scanPasses from './scanPasses';
 import secondOpinion from './secondOpinion';
+import trackProgress from './trackProgress';
 import withSections from './withSections';
 
 const LEAST_CONFIDENCE = 0.5;
-const REPORT_EVERY_MS = 100;
 // Whether another round follows is not known until a round ends, so each one fills this share of
 // what is left of the progress.
 const ROUND_SHARE = 0.6;
@@ -40,36 +41,23 @@ async function search(photo, cut, boxes, advance) {
         }
         left *= 1 - ROUND_SHARE;
     }
-    const merged = mergeBoxes(boxes);
-    const settled = await secondOpinion(photo, merged, () => advance(left / merged.length));
+    const settled = await secondOpinion(photo, mergeBoxes(boxes), (step) => advance(left * step));
     return facesFrom(photo, settled, LEAST_CONFIDENCE);
 }
 
 // Resolves with [{ bounds, angle, confidence }], or rejects if the detector fails or hangs.
 // Until then `onProgress` is given the `share` that is done, and the sure `faces` so far.
-export default async function detectFaces(photo, onProgress) {
+export default async function detectFaces(photo, onProgress = noop) {
     const boxes = [];
-    let share = 0;
-    let faces = [];
-
-    const report = throttle(() => {
-        const sure = facesFrom(photo, mergeBoxes(boxes), SURE);
-        // Every pass moves the boxes a little, and covers that follow each move would tremble.
-        faces = sure.length > faces.length ? sure : faces;
-        onProgress({ share, faces });
-    }, REPORT_EVERY_MS);
-
-    function advance(step) {
-        share = Math.min(1, share + step);
-        if (onProgress) {
-            report();
-        }
-    }
-
+    const sureFaces = memoize(
+        () => facesFrom(photo, mergeBoxes(boxes), SURE),
+        () => boxes.length,
+    );
+    const progress = trackProgress(sureFaces, onProgress);
     detector.warmUp();
     try {
-        return await withSections(photo, (cut) => search(photo, cut, boxes, advance));
+        return await withSections(photo, (cut) => search(photo, cut, boxes, progress.advance));
     } finally {
-        report.cancel();
+        progress.stop();
     }
 }

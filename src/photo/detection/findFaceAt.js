@@ -17,11 +17,21 @@ const LOOKS = [
 const LOOK_SPAN = 4;
 // The user says that a face is there, so much less is asked than of the search.
 const LEAST_CONFIDENCE = 0.1;
+// A box of no confidence grows by this share, as it may hold only part of the face.
+const GROWTH_IN_DOUBT = 0.4;
+// The rim of a box may lie over a neighbour, so a tap counts only within this share of it.
+const INNER_SHARE = 0.85;
 
-// Whether the point is on the face itself. Its padding may lie over a neighbour.
 function isOn(box, point) {
     const centre = centreOf(box);
-    return Math.hypot((point.x - centre.x) / box.w, (point.y - centre.y) / box.h) <= 0.5;
+    return (
+        Math.hypot((point.x - centre.x) / box.w, (point.y - centre.y) / box.h) <= INNER_SHARE / 2
+    );
+}
+
+function grownByDoubt(box) {
+    const factor = 1 + GROWTH_IN_DOUBT * (1 - box.confidence);
+    return { ...box, ...rectAround(centreOf(box), box.w * factor, box.h * factor) };
 }
 
 // The preview if it shows such a face well, or else a section round the point.
@@ -51,5 +61,5 @@ export default async function findFaceAt(photo, point, side) {
         return scanPasses(photo, copy, passes);
     });
     const boxes = mergeBoxes(results.flat()).filter((box) => isOn(box, point));
-    return maxBy(facesFrom(photo, boxes, LEAST_CONFIDENCE), 'confidence') ?? null;
+    return maxBy(facesFrom(photo, boxes.map(grownByDoubt), LEAST_CONFIDENCE), 'confidence') ?? null;
 }

@@ -1,3 +1,4 @@
+const { makeHeic } = require('../../support/heic');
 const { card, decode, sample, sampleAt } = require('../../support/photos');
 const {
     alongPhoto,
@@ -6,6 +7,7 @@ const {
     portraits,
     turnedSample,
 } = require('../../support/portraits');
+const serve = require('../../support/serve');
 const { expect, test } = require('../driver');
 
 async function expectAllCovered(app, { bytes, features }) {
@@ -81,5 +83,16 @@ test('a hung worker times out, and Retry starts a new one', async ({ app }) => {
         await expect(app.button('Retry')).toBeVisible({ timeout: 1000 });
     }).toPass();
     await app.press('Retry');
+    await expect(app.faces()).toHaveCount(3);
+});
+
+test('with no connection, a HEIC opens and ended workers start again', async ({ app }) => {
+    const server = await serve(process.env.TEST_DIST ?? 'dist');
+    await app.page.goto(server.url);
+    await app.button('Add photos').waitFor();
+    server.close();
+    await app.open((await makeHeic()).file);
+    await app.press('Back');
+    await app.open(await sampleAt(1, 640, 428));
     await expect(app.faces()).toHaveCount(3);
 });
