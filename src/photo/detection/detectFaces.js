@@ -12,6 +12,8 @@ import trackProgress from './trackProgress';
 import withSections from './withSections';
 
 const LEAST_CONFIDENCE = 0.5;
+// Nobody can be recognised in a box narrower than this, and most doubtful ones are not faces.
+const SPECK = 11;
 // Whether another round follows is not known until a round ends, so each one fills this share of
 // what is left of the progress.
 const ROUND_SHARE = 0.6;
@@ -41,7 +43,8 @@ async function search(photo, cut, boxes, advance) {
         }
         left *= 1 - ROUND_SHARE;
     }
-    const settled = await secondOpinion(photo, mergeBoxes(boxes), (step) => advance(left * step));
+    const candidates = mergeBoxes(boxes).filter((box) => box.w >= SPECK || box.confidence >= SURE);
+    const settled = await secondOpinion(photo, candidates, (step) => advance(left * step));
     return facesFrom(photo, settled, LEAST_CONFIDENCE);
 }
 

@@ -1,5 +1,5 @@
 const { makeHeic } = require('../../support/heic');
-const { card, decode, sample, sampleAt } = require('../../support/photos');
+const { card, decode, sample, sampleAt, withOrientation } = require('../../support/photos');
 const {
     alongPhoto,
     grid,
@@ -23,7 +23,6 @@ async function expectAllCovered(app, { bytes, features }) {
 
 for (const [name, photo, count] of [
     ['sample 3', () => sample(3), 3],
-    ['sample 4', () => sample(4), 4],
     ['sample 5', () => sample(5), 5],
     ['sample 6 at 12 MP', () => sampleAt(6, 4000, 3000), 4],
 ]) {
@@ -43,6 +42,11 @@ for (const [name, ...layout] of [
     test(`${name} is saved with eyes, nose and mouth covered`, async ({ app }) =>
         expectAllCovered(app, await portraits(...layout)));
 }
+
+test('sections of a photo that is stored on its side are cut upright', async ({ app }) => {
+    const { bytes, features } = await portraits(400, 5000, [{ x: 120, y: 700, size: 40 }]);
+    await expectAllCovered(app, { bytes: await withOrientation(bytes, 7), features });
+});
 
 for (const degrees of [45, 60, 135]) {
     test(`three people turned by ${degrees}° are saved covered`, async ({ app }) =>

@@ -4,7 +4,7 @@ import { regionCover } from '../../../src/editing/covers';
 import detectFaces from '../../../src/photo/detection/detectFaces';
 import findFaceAt from '../../../src/photo/detection/findFaceAt';
 import { TIMEOUT_MS } from '../../../src/photo/detection/scanPasses';
-import { card, decode, sample, sampleAt } from '../../support/photos';
+import { card, decode, sample, sampleAt, withOrientation } from '../../support/photos';
 import { alongPhoto, grid, HARD_PHOTOS, inFace, portraits } from '../../support/portraits';
 import { mlKit } from '../doubles/faceDetection';
 import { device } from '../doubles/files';
@@ -159,6 +159,17 @@ test('a warm-up that fails is silent, and the search starts the detector again',
     mlKit.failToStart();
     await expect(detector.warmUp()).resolves.toBeUndefined();
     expect(await detectFaces(await open(sample(1)))).toHaveLength(3);
+});
+
+test('an off-centre face is found at the same spot in all eight orientations', async () => {
+    const { bytes, features } = await portraits(160, 120, [{ x: 50, y: 45, size: 50 }]);
+    for (let orientation = 1; orientation <= 8; orientation++) {
+        const photo = await open(await withOrientation(bytes, orientation), `p${orientation}`);
+        const faces = await detectFaces(photo);
+        expect(faces.map((face) => features[0].every((point) => inFace(face, point)))).toEqual([
+            true,
+        ]);
+    }
 });
 
 test('a tilt that ML Kit measures turns the ellipse, unless it is slight', async () => {
