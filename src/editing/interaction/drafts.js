@@ -1,13 +1,18 @@
 'worklet';
-import { boundsOf, centreOf, rectAround, roundEdges, turnPoint } from '../geometry';
+import { boundsOf, centreOf, clamp, rectAround, roundEdges, turnPoint } from '../geometry';
 import { MIN_SIDE, moveBy, resize } from '../shapes';
 import { MOVE, TURN, turnBy } from './handles';
 
 // The shape that a drag makes. Points are in source pixels, and `scale` is screen points for each.
 
-// A box that is thinner than this many points was a swipe along a line, and becomes a band.
+// A drag that leaves a thin box was a swipe along a line, and becomes a band. In points: any box under
+// THINNEST_BOX counts, and one up to MOST_DRIFT if it is ten times as long, as long swipes drift more.
 const THINNEST_BOX = 14;
+const MOST_DRIFT = 20;
 const BAND = 26;
+
+// A band reaches at least this far past both ends of the drift.
+const BAND_MARGIN = 8;
 
 export function inkWidth(brushWidth, scale) {
     return Math.max(MIN_SIDE, brushWidth / scale);
@@ -20,11 +25,9 @@ export function boxBetween(from, to, scale) {
     if (length * scale < THINNEST_BOX) {
         return null;
     }
-    const side = (dragged) =>
-        Math.max(
-            MIN_SIDE,
-            dragged * scale < THINNEST_BOX ? Math.min(length, BAND / scale) : dragged,
-        );
+    const thinnest = clamp((length * scale) / 10, THINNEST_BOX, MOST_DRIFT) / scale;
+    const band = (drift) => clamp(drift + (2 * BAND_MARGIN) / scale, BAND / scale, length);
+    const side = (dragged) => Math.max(MIN_SIDE, dragged < thinnest ? band(dragged) : dragged);
     return roundEdges(rectAround(centreOf(box), side(box.w), side(box.h)));
 }
 

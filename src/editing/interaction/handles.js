@@ -20,13 +20,13 @@ export const MOVE = 'move';
 export const TURN = 'turn';
 
 // Around a smaller shape than this the handles stand off, to leave it in sight.
-const SMALLEST_FRAME = 44;
+const SMALLEST_FRAME = 32;
 const TURN_HANDLE_GAP = 32;
 
-// A handle takes a finger from this far, but from less far outside the frame, where the finger may
-// be starting a new cover.
+// A handle takes a finger from this far. The dot that shows it is smaller.
 const REACH = 22;
-const OUTER_REACH = 16;
+const DOT = 8;
+const TURN_REACH = 16;
 
 // A turn this close to level or upright snaps to it.
 const SNAP = (3 * Math.PI) / 180;
@@ -52,24 +52,38 @@ export function handlesOf(shape, view, stage) {
         at: place(0, side * (frame.h / 2 + TURN_HANDLE_GAP)),
         stem: place(0, (side * frame.h) / 2),
     }));
-    const isOffStage = distanceToRect(above.at, inflate(rectOf(stage), -OUTER_REACH)) > 0;
+    const isOffStage = distanceToRect(above.at, inflate(rectOf(stage), -TURN_REACH)) > 0;
     return [...handles, isOffStage ? below : above];
 }
 
-// The grip that a finger takes on the selected shape, or null when it misses.
-export function gripAt(shape, point, view, stage) {
+// Whether a drag in this direction, given in the shape's own frame, pulls the grip's sides outwards.
+function enlarges(grip, { x, y }) {
+    const slack = -0.3 * Math.hypot(x, y);
+    return grip.x * x >= slack && grip.y * y >= slack && grip.x * x + grip.y * y > -slack;
+}
+
+// The grip that a finger takes on the selected shape by moving from `start` towards `next`, or null.
+// A finger that starts on bare photo beside a handle may mean to hide something new, so from there it
+// can only enlarge the shape.
+export function gripAt(shape, start, next, view, stage) {
     const frame = frameOf(shape, view);
     const centre = centreOf(frame);
-    const outside = distanceToRect(turnPoint(point, centre, -shape.angle), frame);
-    const [nearest] = handlesOf(shape, view, stage)
-        .map(({ grip, at }) => ({ grip, away: distance(point, at) }))
+    const from = turnPoint(start, centre, -shape.angle);
+    const to = turnPoint(next, centre, -shape.angle);
+    const isInFrame = !distanceToRect(from, frame);
+    const [{ grip, away }] = handlesOf(shape, view, stage)
+        .map((handle) => ({ grip: handle.grip, away: distance(start, handle.at) }))
         .sort((a, b) => a.away - b.away);
-    const isInReach = nearest.away <= REACH && (nearest.grip === TURN || outside <= OUTER_REACH);
-    if (isInReach && nearest.away < distance(point, centre)) {
-        return nearest.grip;
+
+    const isMeant =
+        grip === TURN
+            ? away <= TURN_REACH
+            : isInFrame || away <= DOT || enlarges(grip, { x: to.x - from.x, y: to.y - from.y });
+    if (isMeant && away <= REACH && away < distance(start, centre)) {
+        return grip;
     }
-    const fromShape = distanceTo(shape, toPhoto(point, view)) * view.scale;
-    return !outside && fromShape <= REACH ? MOVE : null;
+    const fromShape = distanceTo(shape, toPhoto(start, view)) * view.scale;
+    return isInFrame && fromShape <= REACH ? MOVE : null;
 }
 
 // The shape turned clockwise by `radians`.

@@ -14,8 +14,8 @@ const HEAD = { w: 48, h: 60 };
 // A tap drops nothing larger than this just because the photo's faces are large.
 const LARGEST_DROP = 120;
 
-// The last size is not used again when the zoom has made it smaller than this.
-const SMALLEST_REUSED = 10;
+// The last size is not used again when it is thinner than this, which would hide no line of text.
+const THINNEST_REUSED = 12;
 
 // How far a cover steps aside from one that it would otherwise lie exactly on.
 const STEP_ASIDE = 20;
@@ -48,7 +48,7 @@ function lastBox({ regions, undoStack }) {
 
 function suitsView(bounds, view, stage) {
     const { w, h } = scaled(bounds, view.scale);
-    return Math.max(w, h) >= SMALLEST_REUSED && (w < stage.width || h < stage.height / 2);
+    return Math.min(w, h) >= THINNEST_REUSED && (w < stage.width || h < stage.height / 2);
 }
 
 // The shape that a tap on `spot` drops.

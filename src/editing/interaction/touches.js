@@ -59,8 +59,9 @@ function reshape({ view, touch }, finger) {
 }
 
 // What a press turns into once it moves. A finger that drifts after a long press only pans.
-function startDrag({ view, touch }, { tool, adjustable, stage }) {
-    const grip = adjustable && !touch.isHeld && gripAt(adjustable, touch.start, view, stage);
+function startDrag({ view, touch }, finger, { tool, adjustable, stage }) {
+    const grip =
+        adjustable && !touch.isHeld && gripAt(adjustable, touch.start, finger, view, stage);
     if (grip) {
         return { ...touch, phase: 'shaping', grip, original: adjustable };
     }
@@ -72,7 +73,7 @@ export function fingersMove(state, fingers, tools) {
     const finger = fingers[0];
     const isDragStarting =
         state.touch.phase === 'pressed' && distance(finger, state.touch.start) >= TAP_SLOP;
-    const touch = isDragStarting ? startDrag(state, tools) : state.touch;
+    const touch = isDragStarting ? startDrag(state, finger, tools) : state.touch;
     switch (touch.phase) {
         case 'panning':
             return { view: moveView(touch.from, touch.start, finger, 1, tools.stage), touch };

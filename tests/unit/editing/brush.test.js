@@ -125,9 +125,9 @@ test('a shape of any size and angle is moved by its middle, and each handle take
     fc.assert(
         fc.property(any.bounds(STAGE), any.number(-6, 6), (bounds, angle) => {
             const shape = { kind: 'rect', bounds, angle };
-            expect(gripAt(shape, centreOf(bounds), view, STAGE)).toBe(MOVE);
+            expect(gripAt(shape, centreOf(bounds), bounds, view, STAGE)).toBe(MOVE);
             for (const { grip, at } of handlesOf(shape, view, STAGE)) {
-                expect(gripAt(shape, at, view, STAGE)).toEqual(grip);
+                expect(gripAt(shape, at, centreOf(bounds), view, STAGE)).toEqual(grip);
             }
         }),
     );
@@ -173,4 +173,42 @@ test('a region past the limit is refused with a message', () => {
     const state = openEditor(full, 'brush').tap(200, 200);
     expect(state.edit).toBe(full);
     expect(state.refusal.message).toContain(`${MAX_REGIONS} regions`);
+});
+
+test('a swipe along the next line hides it, though the line above is selected', () => {
+    fc.assert(
+        fc.property(
+            any.number(-15, 15),
+            any.number(25, 60),
+            fc.constantFrom(-1, 1),
+            (dx, dy, side) => {
+                const editor = brush();
+                const first = newest(editor.drag(100, 200, 300, 200));
+                editor.tap(200, 200);
+                const { edit } = editor.drag(
+                    200 - side * 100 + dx,
+                    200 + dy,
+                    200 + side * 80,
+                    200 + dy,
+                );
+                expect(edit.regions).toEqual([first, expect.anything()]);
+            },
+        ),
+    );
+});
+
+test('a handle that is missed a little still enlarges its cover', () => {
+    const editor = brush();
+    editor.drag(100, 200, 200, 260);
+    editor.tap(150, 230);
+    expect(editor.drag(212, 272, 242, 282).edit.regions).toMatchObject([
+        { bounds: { w: 520, h: 280 } },
+    ]);
+});
+
+test('a long swipe that drifts covers both its ends, and a sliver is never used for a tap', () => {
+    const editor = brush();
+    expect(newest(editor.drag(50, 100, 250, 116)).bounds).toMatchObject({ y: 368, h: 128 });
+    editor.dispatch({ type: 'grow', id: 'region-1', dy: -29 });
+    expect(newest(editor.tap(200, 300)).bounds).toMatchObject({ w: 256, h: 128 });
 });
