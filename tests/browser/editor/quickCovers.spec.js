@@ -1,4 +1,5 @@
 const { range, uniqBy } = require('lodash');
+const { decode } = require('../../support/photos');
 const { centreOf, expect, test } = require('../driver');
 const { blackBrush, blackIn, blank, brushOn, doubleTap, restart } = require('./steps');
 
@@ -76,4 +77,13 @@ test('a region drawn with the sheet open is the one that it styles, and can hand
     await app.press('Stop using Pixelate 7');
     await app.tapAt({ x: 320, y: y + 80 });
     await stylesAre('Black bar', 'Pixelate', 'Pixelate', 'Blur');
+});
+
+test('no outline hides a thin gap between two covers', async ({ app }) => {
+    const { x, y } = await blackBrush(app);
+    await app.drag({ x: x - 80, y: y - 50 }, { x: x + 80, y: y - 2 });
+    await app.drag({ x: x - 80, y: y + 50 }, { x: x + 80, y: y + 2 });
+    await expect(app.regions()).toHaveCount(2);
+    const shot = await decode(await app.page.screenshot());
+    [-1, 0].forEach((dy) => expect(shot.at(x, y + dy)[0]).toBeCloseTo(0xf0, -1));
 });

@@ -1,7 +1,14 @@
 'worklet';
 import { ClipOp } from '@shopify/react-native-skia';
 import { scoped, skRect } from '../../../api/skia';
-import { atLeast, centreOf, inflate, overlaps, rectOf } from '../../../editing/geometry';
+import {
+    atLeast,
+    centreOf,
+    inflate,
+    overlaps,
+    rectOf,
+    shorterSide,
+} from '../../../editing/geometry';
 import { badgeOnScreen, CROWD } from '../../../editing/interaction/badges';
 import { rectToScreen } from '../../../editing/viewport';
 import { pathOf } from '../../../photo/drawing/paths';
@@ -53,10 +60,10 @@ export function drawFaces(canvas, pens, { faces, badges, draft, view, stage }) {
     canvas.save();
     canvas.clipRect(skRect(rectToScreen(rectOf(stage.photo), view)), ClipOp.Intersect, false);
     for (const { face, box } of inView.filter((each) => each.face.enabled)) {
+        const paints = hiddenFacePaints(pens, box.w, faces.length > CROWD);
+        const inside = skRect(inflate(box, -(paints[0]?.getStrokeWidth() ?? 0) / 2));
         drawTurned(canvas, box, face.angle, () =>
-            hiddenFacePaints(pens, box.w, faces.length > CROWD).forEach((paint) =>
-                canvas.drawOval(skRect(box), paint),
-            ),
+            paints.forEach((paint) => canvas.drawOval(inside, paint)),
         );
     }
     canvas.restore();
@@ -77,15 +84,19 @@ export function drawFaces(canvas, pens, { faces, badges, draft, view, stage }) {
     }
 }
 
-// A thin line round any shape.
+// A thin line just inside a shape. Outside, it would make the bare pixels under it look covered.
 export function drawShapeOutline(canvas, pens, shape, view) {
+    const inset = 1 / view.scale;
+    if (shorterSide(shape.bounds) < 4 * inset) {
+        return;
+    }
     canvas.save();
     canvas.translate(view.x, view.y);
     canvas.scale(view.scale, view.scale);
     scoped((own) => {
-        const path = own(pathOf(shape));
-        canvas.drawPath(path, pens.line(palette.scrim, 2.5 / view.scale));
-        canvas.drawPath(path, pens.line(palette.white, 1 / view.scale));
+        const path = own(pathOf({ ...shape, bounds: inflate(shape.bounds, -inset) }));
+        canvas.drawPath(path, pens.line(palette.scrim, 2 / view.scale));
+        canvas.drawPath(path, pens.line(FAINT_LINE, 1 / view.scale));
     });
     canvas.restore();
 }
