@@ -11,11 +11,11 @@ const CHOICES = Object.entries(EMOJI).map(([emoji, { name, png }]) => ({
     picture: { uri: `data:image/png;base64,${png}` },
 }));
 
-// The bundled pictures that will really be drawn, beside the system's picker of their names.
+// The bundled pictures that will really be drawn, and after them the system's picker of their names.
 export default function EmojiPicker({ value, onChange }) {
     return (
-        <View style={[shared.row, styles.row]}>
-            <ScrollView horizontal role="radiogroup" aria-label="Pictures" style={shared.fill}>
+        <ScrollView horizontal contentContainerStyle={[shared.row, styles.row]}>
+            <View role="radiogroup" aria-label="Pictures" style={styles.pictures}>
                 {CHOICES.map(({ emoji, name, picture }) => (
                     <Touchable
                         key={emoji}
@@ -28,7 +28,7 @@ export default function EmojiPicker({ value, onChange }) {
                         <Image aria-hidden source={picture} style={styles.picture} />
                     </Touchable>
                 ))}
-            </ScrollView>
+            </View>
             <Picker
                 accessibilityLabel="Emoji"
                 selectedValue={value}
@@ -41,17 +41,18 @@ export default function EmojiPicker({ value, onChange }) {
                     <Picker.Item key={emoji} value={emoji} label={name} />
                 ))}
             </Picker>
-        </View>
+        </ScrollView>
     );
 }
 
 const styles = StyleSheet.create({
     row: { minHeight: 66, gap: 6 },
+    pictures: { flexDirection: 'row' },
     choice: { borderWidth: 2, borderColor: palette.white, borderRadius: 10 },
     chosen: { borderColor: palette.raspberry, backgroundColor: palette.blush },
     picture: { width: 34, height: 34 },
     picker: {
-        width: 112,
+        width: 250,
         minHeight: TOUCH_TARGET,
         paddingHorizontal: 6,
         borderWidth: 0,
@@ -59,7 +60,7 @@ const styles = StyleSheet.create({
         backgroundColor: palette.offWhite,
         color: palette.charcoal,
         fontFamily: fonts.regular,
-        fontSize: 13,
+        fontSize: 15,
     },
-    wheel: { height: 66, color: palette.charcoal, fontSize: 13 },
+    wheel: { height: 66, color: palette.charcoal, fontSize: 15 },
 });

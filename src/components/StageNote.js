@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { palette } from '../../../styles/theme';
-import AppText from '../../AppText';
+import { palette } from '../styles/theme';
+import AppText from './AppText';
 
 // A line of text over the photo, which touches pass through.
 export default function StageNote({ message }) {

@@ -56,14 +56,14 @@ export function openingView(stage) {
 }
 
 // The view nearest to showing the source point `anchor` at the screen point `at`. The photo always
-// reaches the stage's centre, and settles into its fit as the zoom nears 1. Along a side that it
-// fills exactly it stays put, so a long photo scrolls straight.
+// reaches the stage's centre, and settles into its fit as the zoom nears 1. A long photo keeps
+// filling the stage, so it scrolls straight and stops at its ends.
 function viewWith(anchor, at, wantedScale, stage) {
     const fit = fitView(stage);
     const scale = clamp(wantedScale, fit.scale, closestScale(stage));
     const place = (wanted, side, room) => {
-        if (Math.abs(side * scale - room) < 1e-6) {
-            return 0;
+        if (isLong(stage.photo) && side * scale > room - 1e-6) {
+            return clamp(wanted, room - side * scale, 0);
         }
         const reach = (side * fit.scale * Math.max(0, 2 - scale / fit.scale)) / 2;
         return clamp(wanted, room / 2 + reach - side * scale, room / 2 - reach);

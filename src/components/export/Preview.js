@@ -3,6 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 import { isLong } from '../../editing/viewport';
 import { palette, shared } from '../../styles/theme';
+import FadingHint from '../FadingHint';
 import usePicture from '../usePicture';
 import LongPreview from './LongPreview';
 import PreviewStatus from './PreviewStatus';
@@ -43,10 +44,16 @@ export default function Preview({ photo }) {
             ) : (
                 <WholePreview photo={photo} room={room} />
             )}
+            {isLong(photo) && (
+                <View style={styles.hint}>
+                    <FadingHint message="Scroll to see all of it" />
+                </View>
+            )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
+    hint: { position: 'absolute', bottom: 12, pointerEvents: 'none' },
     room: { flex: 1, minHeight: '40%', overflow: 'hidden', backgroundColor: palette.charcoal },
 });

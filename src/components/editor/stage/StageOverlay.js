@@ -1,13 +1,15 @@
 import { StyleSheet, View } from 'react-native';
+import coveredFaces from '../../../editing/coveredFaces';
 import { findTarget } from '../../../editing/edit';
 import { centreOf } from '../../../editing/geometry';
 import { toScreen } from '../../../editing/viewport';
+import { coveredNote } from '../../../editing/wording';
 import { isPrepared } from '../../../state/photos/photo';
 import CoveredFaceNote from '../../CoveredFaceNote';
+import FadingHint from '../../FadingHint';
 import PillButton from '../../PillButton';
 import Progress from '../../Progress';
-import FadingHint from './FadingHint';
-import StageNote from './StageNote';
+import StageNote from '../../StageNote';
 
 function progressLabel({ preview, searchShare }) {
     if (!preview) {
@@ -24,13 +26,20 @@ function hintFor({ mode, hasBegun, edit }) {
     return isNew && edit.faces.length > 0 ? 'Tap a face to switch it. Pinch to zoom.' : null;
 }
 
+// Stands in for the panel's note while the stroke's slider has that place.
+function CoveredFaceLine({ edit }) {
+    const covered = coveredFaces(edit);
+    return covered.length > 0 && <StageNote message={coveredNote(edit, covered)} />;
+}
+
 // What floats over the photo. In Brush none of it takes a touch, since every touch there must hide.
 export default function StageOverlay({ photo, editor, camera, showsOriginal }) {
     const { edit, mode, offer, currentId, isStyling, dispatch } = editor;
     const hint = isPrepared(photo) && hintFor(editor);
 
-    // It keeps to the end of the stage that is further from what the user is working on.
-    const subject = offer ?? findTarget(edit, currentId);
+    // It keeps to the end of the stage that is further from what the user is working on. In
+    // Brush the top is the loupe's.
+    const subject = mode !== 'brush' && (offer ?? findTarget(edit, currentId));
     const isLow =
         subject && toScreen(centreOf(subject.bounds), camera.view).y > 0.6 * camera.stage.height;
 
@@ -54,6 +63,7 @@ export default function StageOverlay({ photo, editor, camera, showsOriginal }) {
             {mode === 'faces' && !offer && !isStyling && camera.stage && (
                 <CoveredFaceNote edit={edit} dispatch={dispatch} />
             )}
+            {mode === 'brush' && editor.tool === 'stroke' && <CoveredFaceLine edit={edit} />}
         </View>
     );
 }
