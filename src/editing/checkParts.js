@@ -1,4 +1,3 @@
-import min from 'lodash/min';
 import range from 'lodash/range';
 import { clamp } from './geometry';
 import { closestScale, fitView, openingView } from './viewport';
@@ -14,7 +13,7 @@ const OVERLAP = 0.12;
 
 // Nobody looks through more. A photo that would need more is zoomed less, though never less than
 // it is when it opens.
-const MOST_PARTS = 40;
+const MOST_PARTS = 24;
 
 // Where the photo starts on screen, for each part along one axis.
 function offsetsAlong(length, room) {
@@ -33,11 +32,11 @@ function partsAt(scale, { width, height, photo }) {
     );
 }
 
-// The views that together show the whole photo, close enough to judge faces like its smallest.
-export default function checkParts(faces, stage) {
-    const smallest = min(faces.map((face) => face.bounds.w)) ?? Infinity;
+// The views that together show the whole photo, close enough to judge its smallest face.
+// `smallestFace` is a width in source pixels, or undefined when there are no faces.
+export default function checkParts(smallestFace, stage) {
     const least = Math.max(fitView(stage).scale * LEAST_ZOOM, openingView(stage).scale);
-    let scale = clamp(JUDGED_WIDTH / smallest, least, closestScale(stage));
+    let scale = clamp(JUDGED_WIDTH / (smallestFace ?? Infinity), least, closestScale(stage));
     while (scale > least && partsAt(scale, stage).length > MOST_PARTS) {
         scale = Math.max(least, scale * 0.9);
     }

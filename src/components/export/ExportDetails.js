@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { coversOf } from '../../editing/covers';
+import hasLeftItsFace from '../../editing/hasLeftItsFace';
 import { hasWeakCover } from '../../editing/weakCovers';
 import { WEAK_STYLE } from '../../editing/wording';
 import { hasSearchFailed, savedUnwantedMetadata } from '../../state/photos/photo';
@@ -29,6 +30,14 @@ export default function ExportDetails({ photo }) {
                 <AppText variant="small">
                     {plural(edit.regions.length, 'region')} hidden by hand
                 </AppText>
+            )}
+            {edit.dismissed.length > 0 && (
+                <AppText variant="small">
+                    {plural(edit.dismissed.length, 'cover')} removed with Not a face
+                </AppText>
+            )}
+            {edit.faces.some((face) => face.enabled && hasLeftItsFace(face)) && (
+                <Banner message="A cover was moved off its face. Check that the face is hidden." />
             )}
             {!covers.length && <Banner message="Nothing is hidden in this photo." />}
             {covers.length > 0 && hasSearchFailed(photo) && (

@@ -23,9 +23,18 @@ export default {
 
     setAllFaces: (state, { enabled }) => ({ ...state, edit: setAllFaces(state.edit, enabled) }),
 
-    showOnly: (state, { id }) => ({ ...state, edit: showOnly(state.edit, id) }),
+    showOnly: (state, { id }) => ({
+        ...deselected(state),
+        isStyling: false,
+        edit: showOnly(state.edit, id),
+    }),
 
-    dismissFace: (state, { id }) => ({ ...state, edit: dismissFace(state.edit, id) }),
+    // The strip stays where it was, so that Next face goes on from there.
+    dismissFace(state, { id }) {
+        const { faces } = state.edit;
+        const previous = faces[faces.findIndex((face) => face.id === id) - 1];
+        return { ...state, edit: dismissFace(state.edit, id), currentId: previous?.id ?? null };
+    },
 
     hold(state, { at, view }) {
         const hit = faceAt(state.edit.faces, at, view);

@@ -11,6 +11,9 @@ import { inkWidth } from './drafts';
 const WORD = { w: 64, h: 32 };
 const HEAD = { w: 48, h: 60 };
 
+// A finger lands a few points off, so an added face starts no narrower than this.
+const NARROWEST_GUESS = 14;
+
 // A tap drops nothing larger than this just because the photo's faces are large.
 const LARGEST_DROP = 120;
 
@@ -35,7 +38,8 @@ function boundsAround(spot, { w, h }) {
 }
 
 export function guessFaceBounds(faces, spot, view) {
-    return boundsAround(spot, sizeOfFacesNear(faces, spot) ?? scaled(HEAD, 1 / view.scale));
+    const size = sizeOfFacesNear(faces, spot) ?? scaled(HEAD, 1 / view.scale);
+    return boundsAround(spot, scaled(size, Math.max(1, NARROWEST_GUESS / (size.w * view.scale))));
 }
 
 // The rectangle or oval that was made or adjusted last.

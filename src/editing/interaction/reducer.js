@@ -26,6 +26,8 @@ export const INITIAL_CONTROLS = {
     // The face that a tap on bare photo offers to add. The next action withdraws it.
     offer: null,
     lastTap: null,
+    // The part that the check for missed faces has come to.
+    checkPart: 1,
     // Whether the user has done anything yet.
     hasBegun: false,
     // Each of these is replaced by a new object to ask for its effect.
@@ -92,12 +94,20 @@ const ACTIONS = {
 
     tap(state, tap) {
         const action = meaningOfTap(state, tap);
-        const next = action ? ACTIONS[action.type](state, { ...tap, ...action }) : state;
+        const next = action ? reduceEditor(state, { ...tap, ...action }) : state;
         return {
             ...next,
             lastTap: { at: tap.at, time: tap.time, type: (action ?? state.lastTap)?.type },
         };
     },
+
+    goToPart: (state, { part }) => ({ ...deselected(state), checkPart: part }),
+
+    endCheck: (state) => ({
+        ...setMode(state, { mode: 'faces' }),
+        checkPart: 1,
+        cameraMove: { type: 'open' },
+    }),
 
     zoom: (state, { at }) => ({ ...state, cameraMove: { type: 'zoom', at } }),
 

@@ -6,6 +6,7 @@ import { faceAt, faceCentredAt, regionAt } from './hitTest';
 
 const DOUBLE_TAP_MS = 320;
 const DOUBLE_TAP_SLOP = 24;
+const SAME_SPOT = 9;
 
 // A tap on bare photo always hides something, whatever is selected.
 function withBrush({ edit, selectedId }, { spot, isOnPhoto, firstTapType }) {
@@ -21,17 +22,22 @@ function withBrush({ edit, selectedId }, { spot, isOnPhoto, firstTapType }) {
 function whileAddingFaces({ edit }, { spot, isOnPhoto, firstTapType }) {
     const face = faceCentredAt(edit.faces, spot);
     if (face) {
-        return firstTapType === 'addFace' ? null : { type: 'select', id: face.id };
+        const type = face.enabled ? 'select' : 'toggleFace';
+        return firstTapType === 'addFace' ? null : { type, id: face.id };
     }
     return { type: isOnPhoto ? 'addFace' : 'deselect' };
 }
 
 function amongFaces(
-    { edit, selectedId, isStyling, offer },
+    { edit, selectedId, currentId, isStyling, offer, lastTap },
     { at, view, spot, isOnPhoto, firstTapType },
 ) {
     if (firstTapType === 'offerFace') {
         return { type: 'zoom' };
+    }
+    // A double tap switches one face twice, though in a crowd its halves may land on two.
+    if (firstTapType === 'toggleFace' && distance(at, lastTap.at) < SAME_SPOT) {
+        return { type: 'toggleFace', id: currentId };
     }
     const hit = faceAt(edit.faces, at, view);
     if (hit) {

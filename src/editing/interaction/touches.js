@@ -1,10 +1,11 @@
 'worklet';
 import { distance, midpoint } from '../geometry';
+import hasLeftItsFace from '../hasLeftItsFace';
 import { extendTrail, strokeOf, startTrail } from '../trail';
 import { moveView, pinchView, toPhoto } from '../viewport';
 import { boxBetween, dragGrip, heldEdge, inkWidth } from './drafts';
 import edgePan from './edgePan';
-import { gripAt } from './handles';
+import { gripAt, MOVE } from './handles';
 
 // Turns raw fingers into pans, pinches, taps and drafts. Each function takes the state
 // { view, touch } and returns the next one. When the rest of the app must act, it adds an `outcome`,
@@ -22,6 +23,9 @@ const TAP_SLOP = 6;
 
 // A stroke's line may stray from the finger by this many points, which hides a screen's jitter.
 const STROKE_SLACK = 0.4;
+
+// A drag of this many points that carries a cover off its face is a swipe, and pans instead.
+const SWIPE = 70;
 
 function startPinch(view, fingers) {
     return { phase: 'pinching', fingers: fingers.slice(0, 2), from: view };
@@ -51,10 +55,20 @@ function draw({ view, touch }, finger, { tool, brushWidth }) {
     return { view, touch: { ...touch, finger, loupe, trail, draft: strokeOf(trail) } };
 }
 
-function reshape({ view, touch }, finger) {
+function pan({ start, from }, finger, stage) {
+    return {
+        view: moveView(from, start, finger, 1, stage),
+        touch: { phase: 'panning', start, from },
+    };
+}
+
+function reshape({ view, touch }, finger, stage) {
     const { grip, original, start, from } = touch;
     const spot = toPhoto(finger, view);
     const draft = dragGrip(original, grip, toPhoto(start, from), spot);
+    if (grip === MOVE && distance(start, finger) > SWIPE && hasLeftItsFace(draft)) {
+        return pan(touch, finger, stage);
+    }
     return { view, touch: { ...touch, finger, draft, loupe: heldEdge(draft, grip, spot) } };
 }
 
@@ -76,11 +90,11 @@ export function fingersMove(state, fingers, tools) {
     const touch = isDragStarting ? startDrag(state, finger, tools) : state.touch;
     switch (touch.phase) {
         case 'panning':
-            return { view: moveView(touch.from, touch.start, finger, 1, tools.stage), touch };
+            return pan(touch, finger, tools.stage);
         case 'drawing':
             return draw({ view, touch }, finger, tools);
         case 'shaping':
-            return reshape({ view, touch }, finger);
+            return reshape({ view, touch }, finger, tools.stage);
         case 'pinching': {
             const now = touch.fingers.map(({ id }) => fingers.find((each) => each.id === id));
             return { view: pinchView(touch.from, touch.fingers, now, tools.stage), touch };

@@ -44,7 +44,7 @@ test('a tap on a missed face cheek to cheek with others uncovers nobody, and off
             expect(visibleIds(editor.tap(200, 200))).toEqual([]);
             const { edit, currentId } = editor.dispatch({ type: 'acceptOffer' });
             expect(
-                Math.abs(edits.findTarget(edit, currentId).bounds.w - width),
+                Math.abs(edits.findTarget(edit, currentId).bounds.w - Math.max(width, 56)),
             ).toBeLessThanOrEqual(1);
         }),
     );
@@ -157,4 +157,25 @@ test('a cover on a tenth or more of a visible face is reported, and one on its r
     };
     expect(coversAt(505)).toEqual([['face-1', 'face-2']]);
     expect(coversAt(530)).toEqual([]);
+});
+
+test('a swipe that starts on a selected face pans, and a short drag moves its cover', () => {
+    const editor = openEditor(editWith(head(800, 1000, 400)));
+    const { edit } = editor.dispatch({ type: 'goTo', id: 'face-1' });
+    expect(editor.drag(200, 250, 60, 250).edit).toBe(edit);
+    expect(editor.drag(200, 250, 180, 250).edit.faces[0].bounds.x).toBe(520);
+});
+
+test('a double tap whose halves land on two small faces uncovers neither', () => {
+    const editor = openEditor(editWith(head(800, 800, 28), head(828, 800, 28)));
+    editor.tap(200, 200);
+    expect(visibleIds(editor.tap(207, 200, 150))).toEqual([]);
+});
+
+test('the check keeps its place through other tools, until it is ended', () => {
+    const editor = openEditor(editWith(...ROW), 'check');
+    editor.dispatch({ type: 'goToPart', part: 3 });
+    editor.dispatch({ type: 'setMode', mode: 'brush' });
+    expect(editor.dispatch({ type: 'setMode', mode: 'check' }).checkPart).toBe(3);
+    expect(editor.dispatch({ type: 'endCheck' }).checkPart).toBe(1);
 });

@@ -3,7 +3,6 @@ import checkParts from '../../../src/editing/checkParts';
 import { distance, distanceToRect, rectOf } from '../../../src/editing/geometry';
 import * as viewport from '../../../src/editing/viewport';
 import * as any from '../../support/arbitraries';
-import { head } from './editor';
 
 const { fitView, moveView, openingView, stageCentre, toPhoto, toScreen, visibleRect } = viewport;
 const PHOTO = { width: 4000, height: 3000 };
@@ -54,7 +53,7 @@ test('the parts of a check show every point of any photo, closer than it opens',
             share,
             (width, height, face, across, down) => {
                 const stage = { ...STAGE, photo: { width, height } };
-                const parts = checkParts([head(50, 50, face)], stage);
+                const parts = checkParts(face, stage);
                 const spot = { x: across * width, y: down * height };
                 expect(
                     parts.some(

@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useState } from 'react';
+import min from 'lodash/min';
+import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import feedback from '../../../api/feedback';
 import checkParts from '../../../editing/checkParts';
@@ -12,19 +13,16 @@ import SelectionRow from './SelectionRow';
 
 // Walks the photo part by part, for the user to look for faces that still show.
 export default function CheckPanel({ editor, camera }) {
-    const { selected, dispatch } = editor;
+    const { edit, selected, checkPart, dispatch } = editor;
     const { stage, move } = camera;
 
-    // The parts stay as they are when a face is added on the way.
-    const [facesAtStart] = useState(editor.edit.faces);
-    const parts = useMemo(() => checkParts(facesAtStart, stage), [facesAtStart, stage]);
-    const [wanted, goToPart] = useState(1);
-    const part = Math.min(wanted, parts.length);
+    // Only the search's own boxes count, so the parts stay as they are while faces are corrected.
+    const smallest = min([...edit.faces, ...edit.dismissed].map((face) => face.foundAt?.w));
+    const parts = useMemo(() => checkParts(smallest, stage), [smallest, stage]);
+    const part = Math.min(checkPart, parts.length);
     const progress = `Part ${part} of ${parts.length}`;
-    const finish = () => {
-        dispatch({ type: 'setMode', mode: 'faces' });
-        move({ type: 'open' });
-    };
+    const goToPart = (next) => dispatch({ type: 'goToPart', part: next });
+    const finish = () => dispatch({ type: 'endCheck' });
 
     useEffect(() => {
         move({ type: 'show', to: parts[part - 1] });

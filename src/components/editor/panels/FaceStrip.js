@@ -14,12 +14,13 @@ export default function FaceStrip({ editor, source }) {
     const goTo = useCallback(({ id }) => dispatch({ type: 'goTo', id }), [dispatch]);
     const current = faces.findIndex((face) => face.id === currentId);
 
-    useEffect(() => {
+    const showCurrent = useCallback(() => {
         if (current >= 0) {
             // Gliding there would draw every thumbnail on the way.
             list.current.scrollToIndex({ index: current, viewPosition: 0.5, animated: false });
         }
     }, [current]);
+    useEffect(showCurrent, [showCurrent]);
 
     return (
         <>
@@ -32,6 +33,7 @@ export default function FaceStrip({ editor, source }) {
                 {...THUMB_LIST}
                 ref={list}
                 data={faces}
+                onLayout={showCurrent}
                 style={shared.fill}
                 renderItem={({ item, index }) => (
                     <FaceThumb

@@ -45,9 +45,7 @@ export default function drawStage(canvas, frame) {
             );
         };
         drawAt(view);
-        if (frame.mode !== 'check') {
-            drawFaces(canvas, pens, frame);
-        }
+        drawFaces(canvas, pens, frame);
         if (offer) {
             drawOffer(canvas, pens, offer, view);
         }
