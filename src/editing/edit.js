@@ -1,5 +1,6 @@
 import pick from 'lodash/pick';
 import { newFace, unusedFaceIds } from './foundFaces';
+import hasLeftItsFace from './hasLeftItsFace';
 import { record } from './history';
 import { describeStyle } from './styles';
 
@@ -57,10 +58,16 @@ export function showOnly(edit, id) {
     return record(edit, 'showOnly', { faces });
 }
 
-// Switches every face on in the given style, and leaves manual regions as they look.
+// Hides every face in the given style, and brings back any cover that has left its face. Manual
+// regions stay as they look.
 export function hideAllFaces(edit, style) {
     const styleOverride = isSameStyle(style, edit.globalStyle) ? null : style;
-    const faces = changeAll(edit.faces, { enabled: true, styleOverride });
+    const faces = edit.faces.map((face) => ({
+        ...face,
+        enabled: true,
+        styleOverride,
+        bounds: hasLeftItsFace(face) ? face.foundAt : face.bounds,
+    }));
     return record(edit, 'allOn', { faces });
 }
 

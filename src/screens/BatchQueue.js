@@ -11,7 +11,7 @@ import { useActions, useApp } from '../state/AppContext';
 import { palette, shared } from '../styles/theme';
 
 export default function BatchQueue({ navigation }) {
-    const { batch } = useActions();
+    const { batch, notices } = useActions();
     const photos = useApp((state) => state.photos);
     const isRunning = useApp((state) => state.batch?.end === null);
     const isFocused = useIsFocused();
@@ -19,7 +19,16 @@ export default function BatchQueue({ navigation }) {
     const isEmpty = photos.length === 0;
 
     // Leaving stops a run.
-    useEffect(() => navigation.addListener('beforeRemove', batch.close), [navigation, batch]);
+    useEffect(
+        () =>
+            navigation.addListener('beforeRemove', () => {
+                if (isRunning) {
+                    notices.toast('Saving stopped. Resume to save the rest.');
+                }
+                batch.close();
+            }),
+        [navigation, batch, notices, isRunning],
+    );
 
     useEffect(() => {
         if (isEmpty && isFocused) {

@@ -179,3 +179,9 @@ test('the check keeps its place through other tools, until it is ended', () => {
     expect(editor.dispatch({ type: 'setMode', mode: 'check' }).checkPart).toBe(3);
     expect(editor.dispatch({ type: 'endCheck' }).checkPart).toBe(1);
 });
+
+test('hiding every face for a batch brings back a cover that has left its face', () => {
+    const edit = editWith(...ROW);
+    const moved = edits.moveRegion(edit, moveBy(edit.faces[0], 0, 300));
+    expect(edits.hideAllFaces(moved, edit.globalStyle).faces).toEqual(edit.faces);
+});
