@@ -13,10 +13,14 @@ export const EDGE = 1.5;
 // A fade's width, as a share of its shape's thickness.
 const FADE = 0.125;
 
+export function isFace(target) {
+    return 'enabled' in target;
+}
+
 export function regionCover(region, globalStyle) {
     return {
         ...region,
-        isFace: region.enabled !== undefined,
+        isFace: isFace(region),
         style: region.styleOverride ?? globalStyle,
     };
 }

@@ -38,6 +38,23 @@ export default function createScene(photo, source, fitScale, show) {
         detail = null;
     }
 
+    // The old layer stays in use until the new one is drawn, so a failure leaves nothing stale on screen.
+    function replaceDetail(image, rect, scale) {
+        let layer;
+        let picture;
+        try {
+            layer = createLayer(source, image, rect);
+            picture = layer.update(patches);
+        } catch (error) {
+            layer?.dispose();
+            image.dispose();
+            throw error;
+        }
+        dropDetail();
+        detail = { rect, scale, layer };
+        show({ detail: picture });
+    }
+
     const suffices = (scale, need) => scale * SHARPNESS_SLACK >= need.scale;
 
     function detailSuffices(need) {
@@ -59,9 +76,7 @@ export default function createScene(photo, source, fitScale, show) {
                 image.dispose();
                 return;
             }
-            dropDetail();
-            detail = { rect, scale, layer: createLayer(source, image, rect) };
-            show(redraw());
+            replaceDetail(image, rect, scale);
         }
     }
 
