@@ -8,11 +8,11 @@ function mirroredTile({ data, width, height }) {
     const tile = new ImageData(2 * width, 2 * height);
     const [from, to] = [data, tile.data].map(({ buffer }) => new Uint32Array(buffer));
     for (let y = 0; y < height; y++) {
-        const row = from.subarray(y * width, (y + 1) * width);
-        const mirrored = row.slice().reverse();
-        for (const line of [y, tile.height - 1 - y]) {
-            to.set(row, line * tile.width);
-            to.set(mirrored, line * tile.width + width);
+        const top = y * 2 * width;
+        const bottom = (2 * height - 1 - y) * 2 * width;
+        for (let left = 0, right = 2 * width - 1; left < width; left++, right--) {
+            const pixel = from[y * width + left];
+            to[top + left] = to[top + right] = to[bottom + left] = to[bottom + right] = pixel;
         }
     }
     return createImageBitmap(tile);

@@ -5,18 +5,14 @@ import { bytesOf, withContext } from './canvas';
 import drawFills from './drawFills';
 import requireSize from './requireSize';
 
-const decode = async (name) => createImageBitmap(await files.blob(name));
-
-// A worker's first use of a canvas can wait for the page's thread, which is busy during an export.
-withContext({ width: 1, height: 1 }, (context) => {
-    context.putImageData(new ImageData(1, 1), 0, 0);
-    return context.canvas.convertToBlob({ type: 'image/jpeg' });
-});
-
 expose({
-    repaint: (name, fillsPort, options) =>
+    repaint: (name, fillsPort, onReady, options) =>
         withContext(options.size, async (context) => {
-            const bitmap = await decode(name);
+            const decoding = createImageBitmap(await files.blob(name));
+            // A canvas's first use waits for the page's thread, which is busy once the fills begin.
+            context.putImageData(new ImageData(1, 1), 0, 0);
+            onReady();
+            const bitmap = await decoding;
             try {
                 requireSize(bitmap, options.size);
                 context.drawImage(bitmap, 0, 0);
@@ -31,7 +27,7 @@ expose({
 
     paintOver: (name, fillsPort, { size, span, backdrop, quality }) =>
         withContext(size, async (context) => {
-            const bitmap = await decode(name);
+            const bitmap = await createImageBitmap(await files.blob(name));
             context.fillStyle = backdrop;
             context.fillRect(0, 0, size.width, size.height);
             context.drawImage(bitmap, 0, 0, size.width, size.height);
