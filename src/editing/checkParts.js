@@ -1,6 +1,8 @@
+import min from 'lodash/min';
+import partition from 'lodash/partition';
 import range from 'lodash/range';
-import { clamp } from './geometry';
-import { closestScale, fitView, openingView } from './viewport';
+import { clamp, overlaps } from './geometry';
+import { closestScale, fitView, openingView, visibleRect } from './viewport';
 
 // "Check for missed faces" shows the photo part by part. These are the parts.
 
@@ -33,12 +35,14 @@ function partsAt(scale, { width, height, photo }) {
 }
 
 // The views that together show the whole photo, close enough to judge its smallest face.
-// `smallestFace` is a width in source pixels, or undefined when there are no faces.
-export default function checkParts(smallestFace, stage) {
+// Those with any of the `found` boxes come first, since missed faces tend to be near found ones.
+export default function checkParts(found, stage) {
+    const smallest = min(found.map((box) => box.w)) ?? Infinity;
     const least = Math.max(fitView(stage).scale * LEAST_ZOOM, openingView(stage).scale);
-    let scale = clamp(JUDGED_WIDTH / (smallestFace ?? Infinity), least, closestScale(stage));
+    let scale = clamp(JUDGED_WIDTH / smallest, least, closestScale(stage));
     while (scale > least && partsAt(scale, stage).length > MOST_PARTS) {
         scale = Math.max(least, scale * 0.9);
     }
-    return partsAt(scale, stage);
+    const showsFaces = (view) => found.some((box) => overlaps(box, visibleRect(view, stage)));
+    return partition(partsAt(scale, stage), showsFaces).flat();
 }

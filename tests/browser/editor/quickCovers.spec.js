@@ -74,7 +74,7 @@ test('a region drawn with the sheet open is the one that it styles, and can hand
     await app.press('Close');
     await restart(app);
     await app.tapAt({ x: 320, y });
-    await app.press('Stop using Pixelate 7');
+    await app.press('Stop using Pixelate');
     await app.tapAt({ x: 320, y: y + 80 });
     await stylesAre('Black bar', 'Pixelate', 'Pixelate', 'Blur');
 });

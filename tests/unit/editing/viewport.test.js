@@ -53,7 +53,7 @@ test('the parts of a check show every point of any photo, closer than it opens',
             share,
             (width, height, face, across, down) => {
                 const stage = { ...STAGE, photo: { width, height } };
-                const parts = checkParts(face, stage);
+                const parts = checkParts([{ x: 50, y: 50, w: face, h: face }], stage);
                 const spot = { x: across * width, y: down * height };
                 expect(
                     parts.some(

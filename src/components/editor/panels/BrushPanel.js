@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { describeStyle } from '../../../editing/styles';
+import { STYLE_NAMES } from '../../../editing/styles';
 import Choice from '../../Choice';
 import CoveredFaceNote from '../../CoveredFaceNote';
 import Panel from './Panel';
@@ -65,7 +65,7 @@ export default function BrushPanel({ editor, isReady }) {
             {editor.tool === 'stroke' ? <StrokeWidth editor={editor} /> : help}
             {edit.brushStyle && (
                 <PanelButton
-                    label={`Stop using ${describeStyle(edit.brushStyle)}`}
+                    label={`Stop using ${STYLE_NAMES[edit.brushStyle.type]}`}
                     icon="x-circle"
                     onPress={() => dispatch({ type: 'setBrushStyle', style: null })}
                     style={styles.aside}

@@ -1,5 +1,4 @@
-import min from 'lodash/min';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import feedback from '../../../api/feedback';
 import checkParts from '../../../editing/checkParts';
@@ -17,8 +16,10 @@ export default function CheckPanel({ editor, camera }) {
     const { stage, move } = camera;
 
     // Only the search's own boxes count, so the parts stay as they are while faces are corrected.
-    const smallest = min([...edit.faces, ...edit.dismissed].map((face) => face.foundAt?.w));
-    const parts = useMemo(() => checkParts(smallest, stage), [smallest, stage]);
+    const [found] = useState(() =>
+        [...edit.faces, ...edit.dismissed].flatMap((face) => face.foundAt ?? []),
+    );
+    const parts = useMemo(() => checkParts(found, stage), [found, stage]);
     const part = Math.min(checkPart, parts.length);
     const progress = `Part ${part} of ${parts.length}`;
     const goToPart = (next) => dispatch({ type: 'goToPart', part: next });

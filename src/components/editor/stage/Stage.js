@@ -27,7 +27,7 @@ function useLive(value) {
 // The photo with its covers and outlines, and everything that fingers do to it.
 export default function Stage({ photo, source, camera, editor, showsOriginal, onError }) {
     const { stage, liveView, liveTouch, settle } = camera;
-    const { edit, mode, selectedId, offer } = editor;
+    const { edit, mode, isStyling, selectedId, offer } = editor;
     const hasToast = useApp((state) => state.toast !== null);
     const surface = useRef(null);
     const finishedDraft = useSharedValue(null);
@@ -41,7 +41,7 @@ export default function Stage({ photo, source, camera, editor, showsOriginal, on
     const liveScene = useScene({ photo, source, covers, camera, finishedDraft, onError });
 
     const liveTools = useLive(toolsOf(editor, stage));
-    const liveControls = useLive({ mode, selectedId, offer, showsOriginal, hasToast });
+    const liveControls = useLive({ mode, isStyling, selectedId, offer, showsOriginal, hasToast });
     const liveEdit = useLive(
         useMemo(() => {
             const { faces, regions, globalStyle, brushStyle } = edit;

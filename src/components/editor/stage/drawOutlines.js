@@ -48,12 +48,12 @@ function hiddenFacePaints(pens, width, isCrowd) {
     return width < TINY_FACE ? [] : [pens.line(FAINT_LINE, 1)];
 }
 
-// Hidden is a solid ellipse, and Visible a dashed box that lies over all of those. The check for missed
-// faces marks only the visible ones.
-export function drawFaces(canvas, pens, { faces, badges, mode, draft, view, stage }) {
+// Hidden is a solid ellipse, and Visible a dashed box that lies over all of those. While the user judges
+// the picture, in the check or the style sheet, only visible faces are marked.
+export function drawFaces(canvas, pens, { faces, badges, mode, isStyling, draft, view, stage }) {
     const inView = faces
         .map((face, index) => ({ face, index, box: rectToScreen(face.bounds, view) }))
-        .filter(({ face }) => mode !== 'check' || !face.enabled)
+        .filter(({ face }) => !face.enabled || !(mode === 'check' || isStyling))
         .filter(
             ({ face, box }) =>
                 face.id !== draft?.id && overlaps(inflate(box, box.w), rectOf(stage)),
