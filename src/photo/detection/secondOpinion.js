@@ -8,18 +8,16 @@ import { areaOf, isSameFace } from './boxes';
 import { SURE } from './mergeBoxes';
 import scanPasses from './scanPasses';
 
-// From this confidence on, an opinion's angle and box can be relied on.
+// From this confidence on, an opinion's angle can be relied on, and from the next its box too.
 const CLEAR_OPINION = 0.35;
-// What a close-up saw at least faintly, and tilted by more than these radians, is shown again upright.
-const FAINT_OPINION = 0.2;
-const ASKEW = 0.3;
+const STRONG_OPINION = 0.46;
 // A crowd or a pattern can give thousands of boxes.
 const MOST_SURE = 20;
 const MOST_DOUBTFUL = 100;
 
-// What an opinion adds to a box's confidence. Seeing nothing takes 0.22 away, and an opinion of 0.57
-// makes a face by itself.
-const gainFrom = (confidence) => confidence * (0.7 + confidence) - 0.22;
+// What an opinion adds to a box's confidence. The second network overlooks blurred faces and half
+// believes in hands, so only a strong opinion counts for much: one of 0.58 makes a face by itself.
+const gainFrom = (strength) => 0.6 * strength + 2.6 * Math.max(0, strength - STRONG_OPINION) - 0.13;
 
 function closeUpOf(box) {
     const { side, face } = detector.closeUp;
@@ -49,11 +47,10 @@ async function lookAt(photo, boxes, onPass) {
 
 function reconsider(box, opinion) {
     const strength = opinion?.confidence ?? 0;
-    const isClear = strength >= CLEAR_OPINION;
     const settled = clamp(box.confidence + gainFrom(strength), 0, SURE);
     return {
-        ...(isClear && strength > box.confidence ? opinion : box),
-        angle: isClear ? opinion.angle : box.angle,
+        ...(strength > Math.max(STRONG_OPINION, box.confidence) ? opinion : box),
+        angle: strength >= CLEAR_OPINION ? opinion.angle : box.angle,
         confidence: box.confidence >= SURE ? box.confidence : settled,
     };
 }
@@ -67,21 +64,11 @@ function worthALook(boxes) {
     ];
 }
 
-const isWorthAnotherLook = ([box, opinion]) =>
-    opinion?.confidence >= FAINT_OPINION && Math.abs(opinion.angle - box.angle) > ASKEW;
-
 // Has the detector's second network look closely at the boxes, to settle their confidence and
 // measure their angles. With no second network they stay as they are. `advance` is called with each
 // further share that is done.
 export default async function secondOpinion(photo, boxes, advance) {
     const chosen = detector.closeUp ? worthALook(boxes) : [];
-    const first = await lookAt(photo, chosen, () => advance(1 / chosen.length));
-    const tilted = [...first].filter(isWorthAnotherLook).map(([, opinion]) => opinion);
-    const second = await lookAt(photo, tilted);
-    return boxes.map((box) => {
-        const opinion = first.get(box);
-        return first.has(box)
-            ? reconsider(box, maxBy([opinion, second.get(opinion)], 'confidence'))
-            : box;
-    });
+    const opinions = await lookAt(photo, chosen, () => advance(1 / chosen.length));
+    return boxes.map((box) => (opinions.has(box) ? reconsider(box, opinions.get(box)) : box));
 }
