@@ -8,9 +8,9 @@ import { outlineOf } from '../../editing/shapes';
 import { fillOutlines, pathFrom } from './paths';
 import { frameOn, paintImage } from './pictures';
 
-// A fade is smooth, so it is painted small and stretched: this many pixels across its width, and at
-// most this many in all.
-const PIXELS_ACROSS = 4;
+// A fade is smooth, so it is painted small and stretched: three pixels across its width, or four once
+// it is wide enough for their steps to show, and a limited number in all.
+const WIDE_FADE = 24;
 const MOST_PIXELS = 65536;
 
 // A blurred edge goes from opaque to clear over this many sigmas.
@@ -23,7 +23,8 @@ const SPREAD = 2.2;
 function pixelSide({ covers, reach }, source) {
     const { w, h } = intersect(reach, rectOf(source)) ?? reach;
     const narrowest = Math.min(...covers.map((cover) => fadeOf(cover) || Infinity));
-    return Math.max(narrowest / PIXELS_ACROSS, Math.sqrt((w * h) / MOST_PIXELS), 1);
+    const across = narrowest < WIDE_FADE ? 3 : 4;
+    return Math.max(narrowest / across, Math.sqrt((w * h) / MOST_PIXELS), 1);
 }
 
 export function hasFade(patch) {
