@@ -43,7 +43,7 @@ const detector = {
     lanes: 1,
     maxZoom: 3.2,
     easyFace: 56,
-    tile: { side: 672, overlap: 80 },
+    tile: { side: 768, overlap: 80 },
     closeUp: { side: 96, face: 30 },
 
     // A mirrored level is less likely to share its neighbours' mistakes. The levels
