@@ -17,7 +17,7 @@ export function isFace(target) {
     return 'enabled' in target;
 }
 
-export function regionCover(region, globalStyle) {
+export function coverOf(region, globalStyle) {
     return {
         ...region,
         isFace: isFace(region),
@@ -42,7 +42,7 @@ export function coversOf({ faces, regions, globalStyle }) {
     const extents = visible.map((face) => extentOf(face));
 
     return [...faces.filter((face) => face.enabled), ...regions].map((target) => {
-        const cover = regionCover(target, globalStyle);
+        const cover = coverOf(target, globalStyle);
         const reach = visible.length > 0 && fadeOf(cover) > 0 && reachOf(cover);
         const keepOff = reach ? visible.filter((_, index) => overlaps(extents[index], reach)) : [];
         return keepOff.length ? { ...cover, keepOff } : cover;

@@ -28,8 +28,6 @@ export function findTarget(edit, id) {
     return edit.faces.find(hasId) ?? edit.regions.find(hasId) ?? null;
 }
 
-export const isFace = (target) => 'enabled' in target;
-
 // The style of the target with this id, or with no id the style of everything.
 export const styleOf = (edit, id) => findTarget(edit, id)?.styleOverride ?? edit.globalStyle;
 

@@ -1,5 +1,6 @@
 import plural from '../utilities/plural';
-import { findTarget, isFace } from './edit';
+import { isFace } from './covers';
+import { findTarget } from './edit';
 import { centreOf, clamp } from './geometry';
 import { idsIn } from './history';
 import { shapeName } from './shapes';

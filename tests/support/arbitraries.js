@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { regionCover } from '../../src/editing/covers';
+import { coverOf } from '../../src/editing/covers';
 import { strokeAlong } from '../../src/editing/shapes';
 
 // Hundredths, spread evenly. fast-check's own doubles crowd around zero.
@@ -39,4 +39,4 @@ export const face = (size) =>
 export const cover = (size) =>
     fc
         .tuple(fc.oneof(region(size), region(size), face(size)), style)
-        .map(([shape, look]) => regionCover(shape, look));
+        .map(([shape, look]) => coverOf(shape, look));

@@ -1,4 +1,5 @@
-import { findTarget, isFace, setBrushStyle, setStyle, styleOf } from '../edit';
+import { isFace } from '../covers';
+import { findTarget, setBrushStyle, setStyle, styleOf } from '../edit';
 import { idsIn, redo, undo } from '../history';
 import faceActions from './faceActions';
 import regionActions from './regionActions';

@@ -1,6 +1,6 @@
 import { sortBy } from 'lodash';
 import detector from '../../../src/api/detector';
-import { regionCover } from '../../../src/editing/covers';
+import { coverOf } from '../../../src/editing/covers';
 import detectFaces from '../../../src/photo/detection/detectFaces';
 import findFaceAt from '../../../src/photo/detection/findFaceAt';
 import { TIMEOUT_MS } from '../../../src/photo/detection/scanPasses';
@@ -69,7 +69,7 @@ test.each([48, 150])('a crowd of %i px faces is found once each', async (size) =
 
 test.each(HARD_PHOTOS)('%s is saved with eyes, nose and mouth covered', async (_, ...layout) => {
     const { photo, faces, features } = await expectOneFaceEach(...layout);
-    const covers = faces.map((face, id) => regionCover({ id, kind: 'ellipse', ...face }, BAR));
+    const covers = faces.map((face, id) => coverOf({ id, kind: 'ellipse', ...face }, BAR));
     const saved = await decode(await save(photo, covers));
     features.flat().forEach(({ x, y }) => {
         expect(Math.max(...saved.at(x, y).slice(0, 3))).toBeLessThan(6);

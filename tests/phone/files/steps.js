@@ -1,7 +1,7 @@
 // The app's file steps without its screens, on the phone's doubles.
 import library from '../../../src/api/library';
 import picker from '../../../src/api/picker';
-import { regionCover } from '../../../src/editing/covers';
+import { coverOf } from '../../../src/editing/covers';
 import { savePhoto } from '../../../src/photo/files/deliverPhoto';
 import { importPhoto, stagePhoto } from '../../../src/photo/files/importPhoto';
 import { device } from '../doubles/files';
@@ -9,7 +9,7 @@ import { device } from '../doubles/files';
 export const BAR = { type: 'bar', intensity: 7 };
 
 export const rectCover = (bounds, style = BAR) =>
-    regionCover({ id: 'cover', kind: 'rect', bounds, angle: 0 }, style);
+    coverOf({ id: 'cover', kind: 'rect', bounds, angle: 0 }, style);
 
 export async function stage(file, id = 'a') {
     device.selection = [file];

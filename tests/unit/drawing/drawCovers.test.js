@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { mean, range } from 'lodash';
 import graphics from '../../../src/api/graphics';
-import { reachOf, regionCover } from '../../../src/editing/covers';
+import { reachOf, coverOf } from '../../../src/editing/covers';
 import { distanceToRect, roundOut } from '../../../src/editing/geometry';
 import { distanceTo, strokeAlong } from '../../../src/editing/shapes';
 import { cellSize } from '../../../src/editing/strength';
@@ -14,7 +14,7 @@ const RUNS = { numRuns: 40, endOnFailure: true };
 const noise = (x, y) => [(x * 97 + y * 57) % 256, (x * x + y * 31) % 256, (x * y * 7) % 256];
 const checks = (x, y) => ((x + y) % 2 ? [255, 255, 255] : [0, 0, 0]);
 const rect = (bounds, type, intensity) =>
-    regionCover({ kind: 'rect', bounds, angle: 0 }, { type, intensity });
+    coverOf({ kind: 'rect', bounds, angle: 0 }, { type, intensity });
 const inside = (cover) => (spot) => distanceTo(cover, spot) === 0;
 
 afterEach(() => jest.restoreAllMocks());
@@ -43,7 +43,7 @@ test('a stroke that crosses itself leaves no pinhole', () => {
     const scribble = fc.array(any.point(SIZE), { minLength: 8, maxLength: 10 });
     fc.assert(
         fc.property(scribble, any.number(4, 30), (line, width) => {
-            const cover = regionCover(strokeAlong(line, width), { type: 'bar' });
+            const cover = coverOf(strokeAlong(line, width), { type: 'bar' });
             const { at } = covered(white, [cover]);
             expect(pointsOf(SIZE, inside(cover)).filter(([x, y]) => at(x, y)[0] > 0)).toEqual([]);
         }),

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { range } from 'lodash';
-import { regionCover } from '../../../src/editing/covers';
+import { coverOf } from '../../../src/editing/covers';
 import { rectOf } from '../../../src/editing/geometry';
 import { groupsOf } from '../../../src/editing/groups';
 import { distanceTo, strokeAlong } from '../../../src/editing/shapes';
@@ -73,7 +73,7 @@ test('a draft and the regions that it joins look as they will once it is let go'
 test('a draft recolours a hundred strokes that it touches, and lets go of them again', () => {
     const image = photo();
     const stroke = (x, top) =>
-        regionCover(
+        coverOf(
             strokeAlong(
                 range(5).map((i) => ({ x: x + (i % 2), y: top + 8 * i })),
                 6,

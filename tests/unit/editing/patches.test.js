@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { sortBy } from 'lodash';
-import { regionCover } from '../../../src/editing/covers';
+import { coverOf } from '../../../src/editing/covers';
 import { patchesOf } from '../../../src/editing/patches';
 import { cellSize } from '../../../src/editing/strength';
 import { hasWeakCover } from '../../../src/editing/weakCovers';
@@ -10,7 +10,7 @@ const SIZE = { width: 400, height: 300 };
 const PHOTO = { width: 4000, height: 3000 };
 
 const cover = ([x, y, w, h], type, intensity, more) =>
-    regionCover({ kind: 'rect', bounds: { x, y, w, h }, angle: 0, ...more }, { type, intensity });
+    coverOf({ kind: 'rect', bounds: { x, y, w, h }, angle: 0, ...more }, { type, intensity });
 const face = (side, type, intensity, id) =>
     cover([0, 0, side, side], type, intensity, { kind: 'ellipse', enabled: true, id });
 

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import input from '../../../api/input';
-import { isFace } from '../../../editing/edit';
+import { isFace } from '../../../editing/covers';
 import { canLeave } from '../../../editing/interaction/reducer';
 
 const ARROWS = { ArrowLeft: [-1, 0], ArrowRight: [1, 0], ArrowUp: [0, -1], ArrowDown: [0, 1] };

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { isFace } from '../../../editing/edit';
+import { isFace } from '../../../editing/covers';
 import { nameOf } from '../../../editing/wording';
 import AppText from '../../AppText';
 import { MAX_TEXT_SCALE } from './Panel';

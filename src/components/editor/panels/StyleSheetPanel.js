@@ -1,8 +1,8 @@
 import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { coversOf } from '../../../editing/covers';
-import { hasBrushStyle, isFace, styleOf } from '../../../editing/edit';
+import { coversOf, isFace } from '../../../editing/covers';
+import { hasBrushStyle, styleOf } from '../../../editing/edit';
 import { hasWeakCover } from '../../../editing/weakCovers';
 import { nameOf } from '../../../editing/wording';
 import { palette, shared } from '../../../styles/theme';

@@ -1,6 +1,6 @@
 'worklet';
 import { scoped } from '../../../api/skia';
-import { regionCover } from '../../../editing/covers';
+import { coverOf } from '../../../editing/covers';
 import { canTurn } from '../../../editing/shapes';
 import { drawOriginal, drawPhoto } from '../../../photo/drawing/drawPhoto';
 import drawHandles from './drawHandles';
@@ -34,7 +34,7 @@ export default function drawStage(canvas, frame) {
     const cover =
         draft &&
         draft.enabled !== false &&
-        regionCover({ styleOverride: frame.brushStyle, ...draft }, frame.globalStyle);
+        coverOf({ styleOverride: frame.brushStyle, ...draft }, frame.globalStyle);
 
     scoped((own) => {
         const pens = createPens(own);
