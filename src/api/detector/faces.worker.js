@@ -79,12 +79,9 @@ expose({
     async scan(copy, blob, pass) {
         try {
             const image = await pixelsOf(await bitmapFor(copy, blob, pass.zoom), copy.rect, pass);
-            const boxes = pass.secondNetwork
+            return pass.secondNetwork
                 ? runBlazeFace(blazeFace, image)
                 : runFaceBoxes(faceBoxes, image);
-            // Frees the pixels at once, where the garbage collector would let them pile up.
-            image.data.buffer.transfer(0);
-            return boxes;
         } finally {
             forgetSoon();
         }
