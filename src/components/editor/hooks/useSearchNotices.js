@@ -1,6 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useLayoutEffect } from 'react';
-import useLatestCallback from 'use-latest-callback';
+import { useCallback, useEffectEvent, useLayoutEffect } from 'react';
 import feedback from '../../../api/feedback';
 import { useActions } from '../../../state/AppContext';
 import { hasSearchFailed, isPrepared } from '../../../state/photos/photo';
@@ -12,14 +11,15 @@ const NO_FACES = 'No faces found — use Brush';
 export default function useSearchNotices(photo, dispatch) {
     const { notices } = useActions();
     const hasEnded = isPrepared(photo);
+    const hasFailed = hasSearchFailed(photo);
     const withdraw = useCallback(() => notices.withdraw(NO_FACES), [notices]);
 
-    const tell = useLatestCallback(() => {
+    const tell = useEffectEvent(() => {
         const { faces, regions } = photo.edit;
         dispatch({ type: 'searchEnded' });
         if (faces.length) {
             feedback.announce(`${plural(faces.length, 'face')} found`);
-        } else if (hasSearchFailed(photo) || !regions.length) {
+        } else if (hasFailed || !regions.length) {
             notices.toast(NO_FACES);
         }
     });
@@ -29,7 +29,7 @@ export default function useSearchNotices(photo, dispatch) {
             tell();
             return withdraw;
         }
-    }, [hasEnded, tell, withdraw]);
+    }, [hasEnded, hasFailed, withdraw]);
 
     // No other screen has a Brush.
     useFocusEffect(useCallback(() => withdraw, [withdraw]));
