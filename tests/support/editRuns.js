@@ -74,7 +74,7 @@ const WEIGHTED_OPERATIONS = [
     [
         2,
         onTarget([], (edit, target) =>
-            edits.isFace(target)
+            isFace(target)
                 ? edits.toggleFace(edit, target.id)
                 : add(edit, shapes.moveBy(target, 12, 12)),
         ),
@@ -82,7 +82,7 @@ const WEIGHTED_OPERATIONS = [
     [
         1,
         onTarget([], (edit, target) =>
-            (edits.isFace(target) ? edits.dismissFace : edits.deleteRegion)(edit, target.id),
+            (isFace(target) ? edits.dismissFace : edits.deleteRegion)(edit, target.id),
         ),
     ],
     [4, onTarget([any.style], (edit, target, style) => edits.setStyle(edit, style, target.id))],

@@ -19,6 +19,9 @@ const BAR = { ...DEFAULT_STYLE, type: 'bar' };
 // The photo as the Editor's canvas shows it, without the views that lie over it.
 async function editorPixels(app) {
     await expect(app.button('Done')).toBeEnabled();
+    // A photo with no faces opens in Brush, which outlines its regions.
+    await app.button('Faces').press('Enter');
+    await expect(app.regions()).toHaveCount(0);
     // The photo is centred, and on a half pixel its rows would blend.
     if ((await app.photoBox()).y % 1) {
         const { width, height } = app.page.viewportSize();
