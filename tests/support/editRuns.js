@@ -1,6 +1,7 @@
 // Random runs of everything that the Editor can do to an edit, and what must hold for the saved file.
 import * as fc from 'fast-check';
 import { range } from 'lodash';
+import { isFace } from '../../src/editing/covers';
 import * as edits from '../../src/editing/edit';
 import { intersect, rectOf, roundOut } from '../../src/editing/geometry';
 import { redo, undo } from '../../src/editing/history';
