@@ -5,6 +5,7 @@ import { avif, heic, jpeg, png, tiff, webp } from 'exifreader/formats';
 import { exif } from 'exifreader/groups';
 import piexif from 'piexifjs';
 import { bytesOfText } from '../../utilities/bytes';
+import reportError from '../../utilities/reportError';
 
 const ALLOWED = {
     '0th': ['Make', 'Model', 'DateTime'],
@@ -92,7 +93,10 @@ function buildBlock(tags) {
 
 // Damaged or absent tags are no reason to refuse a photo.
 export default async function readTags(bytes) {
-    const groups = await reader.load(bytes).catch(() => ({}));
+    const groups = await reader.load(bytes).catch((error) => {
+        reportError(error, "reading a photo's tags");
+        return {};
+    });
     const tags = groups.exif ?? {};
     return { orientation: tags.Orientation?.value, block: buildBlock(tags) };
 }
