@@ -1,11 +1,11 @@
 import range from 'lodash/range';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { FlatList, Image, PixelRatio, StyleSheet, View } from 'react-native';
 import { coversOf } from '../../editing/covers';
 import { intersect, rectOf } from '../../editing/geometry';
 import renderDetail from '../../photo/drawing/renderDetail';
 import { shared } from '../../styles/theme';
-import useReported from '../useReported';
+import useRendered from '../useRendered';
 import PreviewStatus from './PreviewStatus';
 
 // Each section decodes the whole photo, so they are long: this many times the photo's short side.
@@ -21,24 +21,15 @@ function sectionsOf({ width, height }) {
 
 function Section({ photo, rect, scale }) {
     const { edit, sourceUri, mimeType, preview, width, height } = photo;
-    const [picture, setPicture] = useState({});
-    useReported(picture.error, 'drawing the preview');
     // In steps of a half, so that a small change of the room draws nothing again.
     const sharpness = Math.min(1, 2 ** Math.ceil(Math.log2(scale * PixelRatio.get())));
 
-    useEffect(() => {
-        renderDetail(
-            { sourceUri, mimeType, preview, width, height },
-            coversOf(edit),
-            rect,
-            sharpness,
-        ).then(
-            (uri) => setPicture({ uri, edit }),
-            (error) => setPicture({ error, edit }),
-        );
+    const render = useCallback(() => {
+        const files = { sourceUri, mimeType, preview, width, height };
+        return renderDetail(files, coversOf(edit), rect, sharpness);
     }, [edit, sourceUri, mimeType, preview, width, height, rect, sharpness]);
+    const { uri, error } = useRendered(render);
 
-    const { uri, error } = picture.edit === edit ? picture : {};
     return (
         <View style={[shared.centred, { width: rect.w * scale, height: rect.h * scale }]}>
             {uri ? (
