@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import coveredFaces from '../editing/coveredFaces';
 import { coveredNote } from '../editing/wording';
 import NoteButton from './NoteButton';
@@ -6,7 +5,7 @@ import NoteButton from './NoteButton';
 // Says that a cover lies on a visible face, and leads to that cover. With nothing to say, it shows
 // its children.
 export default function CoveredFaceNote({ edit, dispatch, children }) {
-    const covered = useMemo(() => coveredFaces(edit), [edit]);
+    const covered = coveredFaces(edit);
     if (!covered.length) {
         return children;
     }

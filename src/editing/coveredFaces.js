@@ -1,5 +1,6 @@
 import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
+import memoizeByObject from '../utilities/memoizeByObject';
 import { centreOf, overlaps, turnPoint } from './geometry';
 import { distanceTo, extentOf } from './shapes';
 
@@ -27,7 +28,7 @@ function samplesOf({ bounds, angle }) {
 
 // The visible faces of which a tenth or more lies under covers, as { face, cover }. `cover` is the
 // hidden face or the region that takes the most.
-export default function coveredFaces({ faces, regions }) {
+function coveredFaces({ faces, regions }) {
     const covers = [...faces.filter((face) => face.enabled), ...regions];
     const extents = covers.map(extentOf);
     return faces
@@ -43,3 +44,5 @@ export default function coveredFaces({ faces, regions }) {
                 : [];
         });
 }
+
+export default memoizeByObject(coveredFaces);

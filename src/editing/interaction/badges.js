@@ -1,4 +1,5 @@
 'worklet';
+import memoizeByObject from '../../utilities/memoizeByObject';
 import { centreOf, inflate, overlaps, rectAround } from '../geometry';
 import { toScreen } from '../viewport';
 
@@ -28,8 +29,8 @@ function scaleToClear(spot, other) {
 }
 
 // For each face, { spot, fromScale }: where its badge is in the photo, and from what zoom it shows.
-export function planBadges(faces) {
-    return faces.map((face) => {
+export const planBadges = memoizeByObject((faces) =>
+    faces.map((face) => {
         const spot = badgeSpot(face);
         const around = inflate(face.bounds, face.bounds.w / 2);
         const narrowest =
@@ -39,8 +40,8 @@ export function planBadges(faces) {
             .flatMap((other) => [centreOf(other.bounds), badgeSpot(other)])
             .map((other) => scaleToClear(spot, other));
         return { spot, fromScale: Math.max(narrowest / face.bounds.w, ...clearances) };
-    });
-}
+    }),
+);
 
 // The badge on screen as { x, y, w, h, hasNumber }, or null when it does not show.
 export function badgeOnScreen(face, { spot, fromScale }, view) {
