@@ -8,22 +8,23 @@ const DOUBLE_TAP_MS = 320;
 const DOUBLE_TAP_SLOP = 24;
 const SAME_SPOT = 9;
 
+// The actions that make a cover.
+const COVER_MAKERS = ['drop', 'addFace', 'acceptOffer'];
+
 // A tap on bare photo always hides something, whatever is selected.
-function withBrush({ edit, selectedId }, { spot, isOnPhoto, firstTapType }) {
+function withBrush({ edit, selectedId }, { spot, isOnPhoto }) {
     const region = regionAt(edit.regions, spot, selectedId);
     if (region) {
-        // The second half of a double tap is no deliberate tap on the cover that the first dropped.
-        return firstTapType === 'drop' ? null : { type: 'select', id: region.id };
+        return { type: 'select', id: region.id };
     }
     return { type: isOnPhoto ? 'drop' : 'deselect' };
 }
 
 // While the user looks for missed faces, no tap uncovers anybody.
-function whileAddingFaces({ edit }, { spot, isOnPhoto, firstTapType }) {
+function whileAddingFaces({ edit }, { spot, isOnPhoto }) {
     const face = faceCentredAt(edit.faces, spot);
     if (face) {
-        const type = face.enabled ? 'select' : 'toggleFace';
-        return firstTapType === 'addFace' ? null : { type, id: face.id };
+        return { type: face.enabled ? 'select' : 'toggleFace', id: face.id };
     }
     return { type: isOnPhoto ? 'addFace' : 'deselect' };
 }
@@ -42,7 +43,7 @@ function amongFaces(
     const hit = faceAt(edit.faces, at, view);
     if (hit) {
         const type = hit.isCertain && !isStyling ? 'toggleFace' : 'select';
-        return firstTapType === 'acceptOffer' ? null : { type, id: hit.face.id };
+        return { type, id: hit.face.id };
     }
     const region = regionAt(edit.regions, spot, selectedId);
     if (region) {
@@ -72,12 +73,11 @@ export default function meaningOfTap(state, { at, time, view, stage }) {
         lastTap &&
         time - lastTap.time < DOUBLE_TAP_MS &&
         distance(at, lastTap.at) < DOUBLE_TAP_SLOP;
+    const firstTapType = isSecond ? lastTap.type : null;
     const spot = toPhoto(at, view);
-    return BY_MODE[state.mode](state, {
-        at,
-        view,
-        spot,
-        isOnPhoto: !distanceToRect(spot, rectOf(stage.photo)),
-        firstTapType: isSecond ? lastTap.type : null,
-    });
+    const isOnPhoto = !distanceToRect(spot, rectOf(stage.photo));
+    const action = BY_MODE[state.mode](state, { at, view, spot, isOnPhoto, firstTapType });
+
+    // The second half of a double tap is no deliberate tap on the cover that the first half made.
+    return action?.id && COVER_MAKERS.includes(firstTapType) ? null : action;
 }
