@@ -8,6 +8,7 @@ import { fonts, palette, shared } from '../styles/theme';
 import { useStrayTapGuard } from './StrayTapGuard';
 
 export const AskContext = createContext(null);
+export const IsAskingContext = createContext(false);
 
 // Lets its children put a question in an action sheet, with useAsk.
 export default function Questions({ children }) {
@@ -46,7 +47,9 @@ export default function Questions({ children }) {
     // browser's keyboard focus out of the screen behind it.
     return (
         <View inert={isAsking} style={shared.fill}>
-            <AskContext value={ask}>{children}</AskContext>
+            <AskContext value={ask}>
+                <IsAskingContext value={isAsking}>{children}</IsAskingContext>
+            </AskContext>
         </View>
     );
 }

@@ -133,3 +133,16 @@ test('a second finger cancels the drawing and leaves nothing behind', async ({ a
     await app.page.keyboard.press('Control+z');
     await expect(app.button('Undo')).toBeDisabled();
 });
+
+test('no key changes the edit behind a question', async ({ app }) => {
+    await brushOn(app, await blank().jpeg().toBuffer());
+    await app.press('Add region');
+    await app.press('Back');
+    await expect(app.button('Keep editing')).toBeVisible();
+    await app.page.keyboard.press('Delete');
+    await app.press('Keep editing');
+    await expect(app.button('Keep editing')).toBeHidden();
+    await expect(app.regions()).toHaveCount(1);
+    await app.page.keyboard.press('Delete');
+    await expect(app.regions()).toHaveCount(0);
+});

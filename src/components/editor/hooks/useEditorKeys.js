@@ -1,9 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useContext } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import input from '../../../api/input';
 import { isFace } from '../../../editing/covers';
 import { canLeave } from '../../../editing/interaction/reducer';
+import { IsAskingContext } from '../../Questions';
 
 const ARROWS = { ArrowLeft: [-1, 0], ArrowRight: [1, 0], ArrowUp: [0, -1], ArrowDown: [0, 1] };
 
@@ -51,7 +52,10 @@ function keyHandlers({ selected, mode, isStyling, dispatch }, camera) {
 
 // The keyboard and Android's Back button, while the Editor is the screen in front.
 export default function useEditorKeys(editor, camera) {
-    const getHandlers = useLatestCallback(() => (camera.stage ? keyHandlers(editor, camera) : {}));
+    const isAsking = useContext(IsAskingContext);
+    const getHandlers = useLatestCallback(() =>
+        camera.stage && !isAsking ? keyHandlers(editor, camera) : {},
+    );
     useFocusEffect(useCallback(() => input.onKey(getHandlers), [getHandlers]));
 
     const { dispatch } = editor;
