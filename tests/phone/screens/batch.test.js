@@ -255,3 +255,19 @@ test('Home says that the queue is full only while it is', async () => {
     await until(() => button('Resume 19 unfinished photos'));
     expect(screen.queryByText(/^The queue holds 20/)).toBeNull();
 });
+
+test('Back stops a run and says so, and Resume saves the rest', async () => {
+    const release = mlKit.hold();
+    await pickWidths(widthsOf(2));
+    await press('Blur all faces & save all');
+    await press('Back');
+    await findText('Saving stopped. Resume to save the rest.');
+    release();
+    await press(/^Resume/);
+    await rowsBecome([rowOf(1, 'Ready'), rowOf(2, 'Ready')]);
+    expect(device.saved).toEqual([]);
+
+    await press('Blur all faces & save all');
+    await findText('2 of 2 photos saved.');
+    await expectSavedAndCovered(widthsOf(2));
+});

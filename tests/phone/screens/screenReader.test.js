@@ -1,4 +1,4 @@
-import { fireEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { mlKit } from '../doubles/faceDetection';
 import { button, face, faces, launch, open, press, regions, save, until } from '../driver';
@@ -107,4 +107,22 @@ test('the views over faces and regions draw nothing', async () => {
     const styles = views.flatMap(({ props }) => Object.keys(StyleSheet.flatten(props.style)));
     expect(styles).toContain('width');
     expect(styles.filter((name) => /border|background|shadow|outline/i.test(name))).toEqual([]);
+});
+
+test('Export warns of a cover that was moved off its face, until it is back', async () => {
+    const warning = () => screen.queryByText(/^A cover was moved off its face/);
+    async function move(way) {
+        for (let step = 0; step < 10; step++) {
+            await perform(face(1), way);
+        }
+    }
+    await openWith([LEFT]);
+    await move('Move right');
+    expect(await statesIn(await save(), [LEFT])).toEqual(['bare']);
+    expect(warning()).toBeOnTheScreen();
+
+    await press('Back');
+    await move('Move left');
+    expect(await statesIn(await save(), [LEFT])).toEqual(['covered']);
+    expect(warning()).toBeNull();
 });
