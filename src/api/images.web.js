@@ -2,6 +2,7 @@
 import { Skia } from '@shopify/react-native-skia';
 import { transfer } from 'comlink';
 import files from './files';
+import { free } from './images/canvas';
 import download from './images/download';
 import keepWorker from './images/keepWorker';
 import startWorker from './images/startWorker';
@@ -32,6 +33,7 @@ async function decodeHeic(blob, reduceTo) {
 function toSkia({ pixels, width, height }) {
     const format = pixelFormat({ width, height });
     const image = Skia.Image.MakeImage(format, Skia.Data.fromBytes(pixels), width * 4);
+    free(pixels);
     if (!image) {
         throw new Error('There is no memory for the image');
     }

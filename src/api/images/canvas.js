@@ -32,3 +32,12 @@ export function halve(bitmap, { x, y, w, h } = wholeOf(bitmap)) {
         return context.canvas.transferToImageBitmap();
     });
 }
+
+// Frees an array of pixels at once, by giving it away to a port that nobody reads. Detaching it
+// with `transfer(0)` will not do: Chromium then keeps an ImageData's pixels even longer.
+export function free({ buffer }) {
+    const { port1, port2 } = new MessageChannel();
+    port1.postMessage(null, [buffer]);
+    port2.close();
+    port1.close();
+}
