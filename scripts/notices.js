@@ -70,6 +70,12 @@ const otherWork = () => [
         text: namedOnly('Apache-2.0', 'The MediaPipe Authors'),
         onlyIn: 'web',
     },
+    {
+        name: 'SSD MobileNet face model',
+        licence: 'Apache-2.0 AND MIT',
+        text: `${fromPackage('@vladmandic/face-api/LICENSE')}\n\n${namedOnly('Apache-2.0', 'yeephycho')}`,
+        onlyIn: 'web',
+    },
 ];
 
 // Where Node finds `name` from the package in `folder`.

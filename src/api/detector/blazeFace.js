@@ -2,7 +2,7 @@
 // FaceBoxes did, so it makes other mistakes, and it places the eyes and the mouth.
 import { loadGraphModelSync } from '@tensorflow/tfjs-converter';
 import * as tf from '@tensorflow/tfjs-core';
-import toInput, { frameOf } from './toInput';
+import { centreOfCell, frameOf, readOutputs, toInput } from './tensors';
 
 const nodeNamed = (name) => `StatefulPartitionedCall/model/${name}`;
 
@@ -19,6 +19,8 @@ const LAYER_SIZES = [
 // Each cell has one anchor, with a box and six points.
 const CELL = 4;
 const CODES_A_CELL = 16;
+// The network halves its input five times.
+const COARSEST_CELL = 32;
 // The network's box is a square from the brows to the chin. This is the whole face, in its sides.
 const WHOLE_FACE = { w: 1.1, h: 1.4, rise: 0.1 };
 // Things that are no face score up to about this much, so confidence is counted from there.
@@ -56,20 +58,14 @@ function decodeBox(anchor, codes) {
 
 // Every anchor that may hold a face. `image` is RGBA, as ImageData is.
 export default function runBlazeFace(model, image) {
-    const frame = frameOf(image);
-    const tensors = tf.tidy(() => runNetwork(model, image, frame));
-    const [logits, codes] = tensors.map((tensor) => tensor.dataSync());
-    tf.dispose(tensors);
+    const frame = frameOf(image, COARSEST_CELL);
+    const [logits, codes] = readOutputs(() => runNetwork(model, image, frame));
 
-    const columns = frame.width / CELL;
     const boxes = [];
     logits.forEach((logit, cell) => {
         const score = 1 / (1 + Math.exp(-logit));
         if (score > BACKGROUND_SCORE) {
-            const anchor = {
-                x: ((cell % columns) + 0.5) * CELL,
-                y: (Math.floor(cell / columns) + 0.5) * CELL,
-            };
+            const anchor = centreOfCell(cell, CELL, frame);
             const box = decodeBox(anchor, codes.subarray(CODES_A_CELL * cell));
             boxes.push({ ...box, confidence: score - BACKGROUND_SCORE });
         }

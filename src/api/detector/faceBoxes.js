@@ -1,8 +1,9 @@
 // The FaceBoxes network: pixels in, scored boxes out. Only the convolutions up to its first head
 // run, which sees faces of 20 to 180 px. The search finds larger ones in smaller pictures. The rest
 // of the published graph takes twice as long again, and stops at 200 faces.
+import { loadGraphModelSync } from '@tensorflow/tfjs-converter';
 import * as tf from '@tensorflow/tfjs-core';
-import toInput, { frameOf } from './toInput';
+import { centreOfCell, frameOf, readOutputs, toInput } from './tensors';
 
 const INPUT = 'standardize_input/sub';
 const FIRST_LAYER = 'conv1/batch_norm/FusedBatchNorm';
@@ -23,9 +24,11 @@ const SIZE_VARIANCE = 0.2;
 
 const square = (size, steps) => steps.flatMap((x) => steps.map((y) => ({ size, x, y })));
 
-// The same anchors are scored in every cell of a grid.
+// The same anchors lie about the centre of every cell.
 const CELL = 32;
-const ANCHORS = [...square(32, [4, 12, 20, 28]), ...square(64, [0, 32]), ...square(128, [16])];
+const ANCHORS = [...square(32, [-12, -4, 4, 12]), ...square(64, [-16, 16]), ...square(128, [0])];
+
+export const loadFaceBoxes = (graph, weights) => loadGraphModelSync([graph, weights]);
 
 // The graph joins its first layer to that layer's negative, then pools. Pooling first gives the
 // same values, and leaves a quarter as much to join.
@@ -49,15 +52,13 @@ function decodeSpan(centre, size, limit, shift, growth) {
 const confidenceOf = (score) => ((score - BACKGROUND_SCORE) / (1 - BACKGROUND_SCORE)) ** 0.8;
 
 function decode(logits, codes, frame) {
-    const columns = frame.width / CELL;
     const boxes = [];
     for (let index = 0; index < logits.length / 2; index++) {
         const score = 1 / (1 + Math.exp(logits[2 * index] - logits[2 * index + 1]));
         if (score > BACKGROUND_SCORE) {
-            const cell = Math.floor(index / ANCHORS.length);
+            const centre = centreOfCell(Math.floor(index / ANCHORS.length), CELL, frame);
             const anchor = ANCHORS[index % ANCHORS.length];
-            const centreX = (cell % columns) * CELL + anchor.x;
-            const centreY = Math.floor(cell / columns) * CELL + anchor.y;
+            const [centreX, centreY] = [centre.x + anchor.x, centre.y + anchor.y];
             const [down, across, taller, wider] = codes.subarray(4 * index, 4 * index + 4);
             const [x, w] = decodeSpan(centreX, anchor.size, frame.width, across, wider);
             const [y, h] = decodeSpan(centreY, anchor.size, frame.height, down, taller);
@@ -70,9 +71,7 @@ function decode(logits, codes, frame) {
 
 // Every anchor that may hold a face, so several to a face. `image` is RGBA, as ImageData is.
 export default function runFaceBoxes(model, image) {
-    const frame = frameOf(image);
-    const tensors = tf.tidy(() => runNetwork(model, toInput(image, frame)));
-    const [logits, codes] = tensors.map((tensor) => tensor.dataSync());
-    tf.dispose(tensors);
+    const frame = frameOf(image, CELL);
+    const [logits, codes] = readOutputs(() => runNetwork(model, toInput(image, frame)));
     return decode(logits, codes, frame);
 }

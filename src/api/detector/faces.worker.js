@@ -1,17 +1,24 @@
 import { setWasmPaths } from '@tensorflow/tfjs-backend-wasm';
-import { loadGraphModelSync } from '@tensorflow/tfjs-converter';
 import { env, setBackend } from '@tensorflow/tfjs-core';
 import { expose } from 'comlink';
 import debounce from 'lodash/debounce';
-import { halve, withContext } from '../images/canvas';
+import memoize from 'lodash/memoize';
+import { free, halve, withContext } from '../images/canvas';
 import runBlazeFace, { loadBlazeFace } from './blazeFace';
-import runFaceBoxes from './faceBoxes';
+import runFaceBoxes, { loadFaceBoxes } from './faceBoxes';
+import runSsd, { loadSsd } from './ssd';
+import toGrey from './toGrey';
 
 const KEEP_COPY_MS = 300;
 const WARM_UP_SIDE = 96;
 
-let faceBoxes;
-let blazeFace;
+const NETWORKS = {
+    faceboxes: { load: loadFaceBoxes, run: runFaceBoxes },
+    blazeface: { load: loadBlazeFace, run: runBlazeFace },
+    ssd: { load: loadSsd, run: runSsd },
+};
+
+let addresses;
 let decoded;
 
 function forget() {
@@ -46,42 +53,42 @@ function pixelsOf(bitmap, rect, { centre, zoom, angle, mirrored, width, height }
     });
 }
 
-const fetchModel = (addresses, name) =>
-    Promise.all([
-        fetch(addresses[`${name}.json`]).then((response) => response.json()),
-        fetch(addresses[`${name}.bin`]).then((response) => response.arrayBuffer()),
-    ]);
+// Resolves with the function that runs a network on an image.
+const networkNamed = memoize(async (name) => {
+    const { load, run } = NETWORKS[name];
+    const model = load(
+        await (await fetch(addresses[`${name}.json`])).json(),
+        await (await fetch(addresses[`${name}.bin`])).arrayBuffer(),
+    );
+    // A network's first run compiles it, which no photo should have to wait for.
+    run(model, new ImageData(WARM_UP_SIDE, WARM_UP_SIDE));
+    return (image) => run(model, image);
+});
 
 expose({
-    // `addresses` says where each of the files is, by name.
-    async load(addresses) {
+    // Takes the address of each file, by name, and the networks to have ready.
+    async load(addressesOfFiles, networks) {
+        addresses = addressesOfFiles;
         // Threads need headers that a plain static server does not send.
         env().set('WASM_HAS_MULTITHREAD_SUPPORT', false);
         // All three builds must have an address, though the threaded one is never fetched.
         setWasmPaths({ ...addresses, 'tfjs-backend-wasm-threaded-simd.wasm': '' });
-        const [hasStarted, faceBoxesFiles, blazeFaceFiles] = await Promise.all([
-            setBackend('wasm'),
-            fetchModel(addresses, 'faceboxes'),
-            fetchModel(addresses, 'facemesh-detection-full'),
-        ]);
-        if (!hasStarted) {
+        if (!(await setBackend('wasm'))) {
             throw new Error('WebAssembly did not start');
         }
-        faceBoxes = loadGraphModelSync(faceBoxesFiles);
-        blazeFace = loadBlazeFace(...blazeFaceFiles);
-
-        // A network's first run compiles it, which no photo should have to wait for.
-        const blank = new ImageData(WARM_UP_SIDE, WARM_UP_SIDE);
-        runFaceBoxes(faceBoxes, blank);
-        runBlazeFace(blazeFace, blank);
+        await Promise.all(networks.map((name) => networkNamed(name)));
     },
 
     async scan(copy, blob, pass) {
         try {
+            const run = await networkNamed(pass.network);
             const image = await pixelsOf(await bitmapFor(copy, blob, pass.zoom), copy.rect, pass);
-            return pass.secondNetwork
-                ? runBlazeFace(blazeFace, image)
-                : runFaceBoxes(faceBoxes, image);
+            if (pass.grey) {
+                toGrey(image);
+            }
+            const boxes = run(image);
+            free(image.data);
+            return boxes;
         } finally {
             forgetSoon();
         }

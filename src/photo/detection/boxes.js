@@ -3,6 +3,10 @@
 import { centreOf, intersect, rectAround } from '../../editing/geometry';
 
 const SAME_FACE_OVERLAP = 0.3;
+// A box of no confidence grows by this share, as it may hold only part of the face.
+const GROWTH_IN_DOUBT = 0.4;
+// Any edge may be off by this many source pixels, which is much of a small face.
+const EDGE_ERROR = 2;
 
 export const areaOf = (box) => box.w * box.h;
 
@@ -22,4 +26,10 @@ export function turnSides(rect, angle) {
     const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
     const { w, h } = rect;
     return rectAround(centreOf(rect), Math.hypot(w * cos, h * sin), Math.hypot(w * sin, h * cos));
+}
+
+// The box, enlarged by as much as it may be wrong.
+export function withLeeway(box) {
+    const grown = (side) => side * (1 + GROWTH_IN_DOUBT * (1 - box.confidence)) + 2 * EDGE_ERROR;
+    return { ...box, ...rectAround(centreOf(box), grown(box.w), grown(box.h)) };
 }

@@ -7,13 +7,11 @@ import mergeBoxes, { SURE } from './mergeBoxes';
 import { passesOver } from './passes';
 import planRounds, { finestZoomOf } from './planRounds';
 import scanPasses from './scanPasses';
-import secondOpinion from './secondOpinion';
+import settleBoxes from './settleBoxes';
 import trackProgress from './trackProgress';
 import withSections from './withSections';
 
 const LEAST_CONFIDENCE = 0.5;
-// Nobody can be recognised in a box narrower than this, and most doubtful ones are not faces.
-const SPECK = 11;
 // Whether another round follows is not known until a round ends, so each one fills this share of
 // what is left of the progress.
 const ROUND_SHARE = 0.6;
@@ -34,7 +32,9 @@ async function search(photo, cut, boxes, advance) {
             break;
         }
         for (const copy of await cut(round.copies)) {
-            const passes = round.levels.flatMap((level) => passesOver(copy, level, detector.tile));
+            const passes = round.levels.flatMap((level) =>
+                passesOver(copy, level, level.tile ?? detector.tile),
+            );
             const step = (left * ROUND_SHARE) / (round.copies.length * passes.length);
             await scanPasses(photo, copy, passes, (found) => {
                 boxes.push(...found);
@@ -43,8 +43,7 @@ async function search(photo, cut, boxes, advance) {
         }
         left *= 1 - ROUND_SHARE;
     }
-    const candidates = mergeBoxes(boxes).filter((box) => box.w >= SPECK || box.confidence >= SURE);
-    const settled = await secondOpinion(photo, candidates, (step) => advance(left * step));
+    const settled = await settleBoxes(photo, mergeBoxes(boxes), (step) => advance(left * step));
     return facesFrom(photo, settled, LEAST_CONFIDENCE);
 }
 

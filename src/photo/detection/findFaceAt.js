@@ -2,6 +2,7 @@ import maxBy from 'lodash/maxBy';
 import detector from '../../api/detector';
 import { centreOf, intersect, rectAround, rectOf, roundOut } from '../../editing/geometry';
 import { PREVIEW_SIDE } from '../files/limits';
+import { withLeeway } from './boxes';
 import { previewOf, scaleOf, sectionOf } from './copies';
 import facesFrom from './facesFrom';
 import mergeBoxes from './mergeBoxes';
@@ -17,8 +18,6 @@ const LOOKS = [
 const LOOK_SPAN = 4;
 // The user says that a face is there, so much less is asked than of the search.
 const LEAST_CONFIDENCE = 0.1;
-// A box of no confidence grows by this share, as it may hold only part of the face.
-const GROWTH_IN_DOUBT = 0.4;
 // The rim of a box may lie over a neighbour, so a tap counts only within this share of it.
 const INNER_SHARE = 0.85;
 
@@ -27,11 +26,6 @@ function isOn(box, point) {
     return (
         Math.hypot((point.x - centre.x) / box.w, (point.y - centre.y) / box.h) <= INNER_SHARE / 2
     );
-}
-
-function grownByDoubt(box) {
-    const factor = 1 + GROWTH_IN_DOUBT * (1 - box.confidence);
-    return { ...box, ...rectAround(centreOf(box), box.w * factor, box.h * factor) };
 }
 
 // The preview if it shows such a face well, or else a section round the point.
@@ -61,5 +55,5 @@ export default async function findFaceAt(photo, point, side) {
         return scanPasses(photo, copy, passes);
     });
     const boxes = mergeBoxes(results.flat()).filter((box) => isOn(box, point));
-    return maxBy(facesFrom(photo, boxes.map(grownByDoubt), LEAST_CONFIDENCE), 'confidence') ?? null;
+    return maxBy(facesFrom(photo, boxes.map(withLeeway), LEAST_CONFIDENCE), 'confidence') ?? null;
 }

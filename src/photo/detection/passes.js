@@ -18,8 +18,8 @@ import split from './split';
 const NEAR_SEAM = 0.05;
 
 // The same for all tiles of a level.
-export const levelKeyOf = ({ zoom, angle, mirrored, secondNetwork }) =>
-    [zoom, angle, mirrored, secondNetwork].join();
+export const levelKeyOf = ({ zoom, angle, mirrored, grey, network }) =>
+    [zoom, angle, mirrored, grey, network].join();
 
 function toSource({ x, y }, { centre, zoom, angle, mirrored, width, height }) {
     const across = ((x - width / 2) / zoom) * (mirrored ? -1 : 1);

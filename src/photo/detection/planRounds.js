@@ -21,8 +21,8 @@ export const finestZoomOf = (round) => Math.max(...round.levels.map(({ zoom }) =
 //
 // A detector's level, { size, degrees, mirrored }, shows it the photo with the area of a square of
 // side `size`, and turned so that a face tilted by `degrees` clockwise stands upright. Here the size
-// becomes a `zoom`: the detector's pixels to one source pixel. A level may also ask for the
-// `secondNetwork`, and give its votes a `weight` below 1.
+// becomes a `zoom`: the detector's pixels to one source pixel. A level may also be `grey`, name a
+// `network` with its `lane` and `tile`, and give its votes a `weight` below 1.
 export default function planRounds(photo, detector) {
     const photoSize = Math.sqrt(photo.width * photo.height);
     const levelOf = ({ size, degrees = 0, ...rest }) => ({

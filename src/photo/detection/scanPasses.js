@@ -16,12 +16,15 @@ const inTurn = pLimit(1);
 // leave faces bare.
 async function scanRemaining(copy, passes, results, onResult) {
     const waiting = [...passes.keys()].filter((index) => !results[index]);
+    const { lanes } = detector;
     let hasFailed = false;
     let wasSuspended = false;
 
     async function work(lane) {
-        while (waiting.length > 0 && !hasFailed) {
-            const index = waiting.shift();
+        // A pass may ask for one lane. The others go to whichever lane is free first.
+        const isMine = (index) => (passes[index].lane ?? lane) % lanes === lane;
+        while (waiting.some(isMine) && !hasFailed) {
+            const [index] = waiting.splice(waiting.findIndex(isMine), 1);
             const deadline = Date.now() + TIMEOUT_MS;
             const scan = pTimeout(detector.scan(copy, passes[index], lane), TIMEOUT_MS);
             // A system that suspends the app stops the scan but not its timer, which fires late.
@@ -35,7 +38,7 @@ async function scanRemaining(copy, passes, results, onResult) {
     }
 
     try {
-        await Promise.all(times(detector.lanes, work));
+        await Promise.all(times(lanes, work));
     } catch (error) {
         hasFailed = true;
         detector.reset();

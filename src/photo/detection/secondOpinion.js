@@ -1,74 +1,50 @@
-import groupBy from 'lodash/groupBy';
-import maxBy from 'lodash/maxBy';
+// Settles the confidence of doubtful boxes. Each piece of evidence multiplies a box's odds of being
+// taken for a face. docs/detection.md says what the numbers were tuned on.
 import orderBy from 'lodash/orderBy';
 import partition from 'lodash/partition';
-import detector from '../../api/detector';
-import { centreOf, clamp } from '../../editing/geometry';
-import { areaOf, isSameFace } from './boxes';
+import { centreOf } from '../../editing/geometry';
+import { areaOf } from './boxes';
+import lookClosely from './lookClosely';
 import { SURE } from './mergeBoxes';
-import scanPasses from './scanPasses';
 
-// From this confidence on, an opinion's angle can be relied on, and from the next its box too.
-const CLEAR_OPINION = 0.35;
-const STRONG_OPINION = 0.46;
 // A crowd or a pattern can give thousands of boxes.
-const MOST_SURE = 20;
-const MOST_DOUBTFUL = 100;
+const MOST_LOOKED_AT = 80;
 
-// What an opinion adds to a box's confidence. The second network overlooks blurred faces and half
-// believes in hands, so only a strong opinion counts for much: one of 0.58 makes a face by itself.
-const gainFrom = (strength) => 0.6 * strength + 2.6 * Math.max(0, strength - STRONG_OPINION) - 0.13;
+// An opinion of this confidence changes nothing. Seeing nothing counts as the faintest one.
+const NEUTRAL_OPINION = 0.22;
+const FAINTEST_OPINION = 0.04;
 
-function closeUpOf(box) {
-    const { side, face } = detector.closeUp;
-    const zoom = face / Math.max(box.w, box.h);
-    return {
-        centre: centreOf(box),
-        zoom,
-        angle: box.angle,
-        width: side,
-        height: side,
-        secondNetwork: true,
-    };
+const opinionFactor = (confidence) =>
+    Math.sqrt((FAINTEST_OPINION + confidence) / (FAINTEST_OPINION + NEUTRAL_OPINION));
+
+// Hands and cloth can look a little like eyes and a mouth, so only very clear ones count. They
+// outweigh an opinion that is blind to the face, as it can be in coloured light.
+const clarityFactor = ({ clarity }) => Math.exp(10 * Math.max(0, clarity - 0.4));
+
+// Below this size in source pixels a face is ever harder to recognise, so it takes more evidence.
+const RECOGNISABLE = 40;
+
+const sizeFactor = (box) => Math.min(1, Math.sqrt(areaOf(box)) / RECOGNISABLE) ** 1.5;
+
+// People who stand together have heads of a like size at a like height.
+function rowFactor(box, sure) {
+    const isInRow = (face) =>
+        Math.max(face.h / box.h, box.h / face.h) < 1.5 &&
+        Math.abs(centreOf(face).y - centreOf(box).y) < 1.3 * box.h;
+    return (1 + sure.filter(isInRow).length) ** 0.65;
 }
 
-// Maps each box to the box that the second network sees there, if any.
-async function lookAt(photo, boxes, onPass) {
-    const opinions = new Map();
-    for (const group of Object.values(groupBy(boxes, 'copy.name'))) {
-        const results = await scanPasses(photo, group[0].copy, group.map(closeUpOf), onPass);
-        group.forEach((box, index) => {
-            const matches = results[index].filter((seen) => isSameFace(box, seen));
-            opinions.set(box, maxBy(matches, 'confidence'));
-        });
-    }
-    return opinions;
-}
-
-function reconsider(box, opinion) {
-    const strength = opinion?.confidence ?? 0;
-    const settled = clamp(box.confidence + gainFrom(strength), 0, SURE);
-    return {
-        ...(strength > Math.max(STRONG_OPINION, box.confidence) ? opinion : box),
-        angle: strength >= CLEAR_OPINION ? opinion.angle : box.angle,
-        confidence: box.confidence >= SURE ? box.confidence : settled,
-    };
-}
-
-// The largest sure faces, for their angles, and the likeliest of the rest.
-function worthALook(boxes) {
+export default async function secondOpinion(photo, boxes, closeUp, advance) {
     const [sure, doubtful] = partition(boxes, (box) => box.confidence >= SURE);
-    return [
-        ...orderBy(sure, areaOf, 'desc').slice(0, MOST_SURE),
-        ...orderBy(doubtful, 'confidence', 'desc').slice(0, MOST_DOUBTFUL),
-    ];
-}
+    const likeliest = orderBy(doubtful, 'confidence', 'desc').slice(0, MOST_LOOKED_AT);
+    const seen = await lookClosely(photo, likeliest, closeUp, advance);
 
-// Has the detector's second network look closely at the boxes, to settle their confidence and
-// measure their angles. With no second network they stay as they are. `advance` is called with each
-// further share that is done.
-export default async function secondOpinion(photo, boxes, advance) {
-    const chosen = detector.closeUp ? worthALook(boxes) : [];
-    const opinions = await lookAt(photo, chosen, () => advance(1 / chosen.length));
-    return boxes.map((box) => (opinions.has(box) ? reconsider(box, opinions.get(box)) : box));
+    function reconsider(box) {
+        const opinion = seen.has(box) ? (seen.get(box)?.confidence ?? 0) : NEUTRAL_OPINION;
+        const factor =
+            opinionFactor(opinion) * clarityFactor(box) * sizeFactor(box) * rowFactor(box, sure);
+        const odds = (factor * box.confidence) / (1 - box.confidence);
+        return { ...box, confidence: Math.min(SURE, odds / (1 + odds)) };
+    }
+    return [...sure, ...doubtful.map(reconsider)];
 }

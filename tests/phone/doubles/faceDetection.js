@@ -93,7 +93,7 @@ async function findFaces(bytes, { width, height }, minFaceSize) {
     const sharp = require('sharp');
     const findBoxes = require('../../../src/api/detector/faceBoxes').default;
     const mergeBoxes = require('../../../src/photo/detection/mergeBoxes').default;
-    const model = await require('../../support/faceBoxesModel').loadFaceBoxes();
+    const model = await require('../../support/networks').loadFaceBoxes();
     const boxes = [];
     for (const zoom of ZOOMS) {
         const size = { width: Math.ceil(width * zoom), height: Math.ceil(height * zoom) };

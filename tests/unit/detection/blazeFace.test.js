@@ -1,7 +1,7 @@
 import * as tf from '@tensorflow/tfjs-core';
 import { maxBy } from 'lodash';
 import runBlazeFace, { loadBlazeFace } from '../../../src/api/detector/blazeFace';
-import { readModel } from '../../support/faceBoxesModel';
+import { readNetwork } from '../../support/networks';
 import { decode } from '../../support/photos';
 import { inFace, portraits } from '../../support/portraits';
 
@@ -15,7 +15,7 @@ test.each([
 ])(
     'at %i by %i it boxes a head tilted by %i°, and measures the tilt',
     async (width, height, degrees) => {
-        const model = loadBlazeFace(...(await readModel('facemesh-detection-full')));
+        const model = loadBlazeFace(...(await readNetwork('blazeface')));
         const head = { x: width - 48, y: height - 48, size: 36, degrees };
         const { bytes, features } = await portraits(width, height, [head]);
         const image = await decode(bytes);

@@ -2,7 +2,7 @@ import * as tf from '@tensorflow/tfjs-core';
 import { maxBy } from 'lodash';
 import runFaceBoxes from '../../../src/api/detector/faceBoxes';
 import { centreOf, distance } from '../../../src/editing/geometry';
-import { loadFaceBoxes } from '../../support/faceBoxesModel';
+import { loadFaceBoxes } from '../../support/networks';
 import { decode, sampleAt } from '../../support/photos';
 
 // The three sizes reach each kind of anchor.
