@@ -60,9 +60,9 @@ const detector = {
     // covers show early.
     levelsFor: (photoSize) => [
         { size: 420, mirrored: true },
+        { size: 550, grey: true },
         { size: 210 },
         { size: 300, grey: true },
-        { size: 600, grey: true },
         { size: 100, mirrored: true },
         { size: 880 },
         { ...SSD, size: 700, mirrored: true, weight: 0.9, tile: { side: 448, overlap: 48 } },

@@ -7,6 +7,7 @@ import mergeBoxes, { SURE } from './mergeBoxes';
 import { passesOver } from './passes';
 import planRounds, { finestZoomOf } from './planRounds';
 import scanPasses from './scanPasses';
+import { isBeyondDoubt } from './secondOpinion';
 import settleBoxes from './settleBoxes';
 import trackProgress from './trackProgress';
 import withSections from './withSections';
@@ -52,7 +53,10 @@ async function search(photo, cut, boxes, advance) {
 export default async function detectFaces(photo, onProgress = noop) {
     const boxes = [];
     const sureFaces = memoize(
-        () => facesFrom(photo, mergeBoxes(boxes), SURE),
+        () => {
+            const sure = mergeBoxes(boxes).filter((box) => isBeyondDoubt(box, photo));
+            return facesFrom(photo, sure, LEAST_CONFIDENCE);
+        },
         () => boxes.length,
     );
     const progress = trackProgress(sureFaces, onProgress);

@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 import { areaOf, isSameFace, sharedArea } from './boxes';
 
-// From this confidence on, a face is shown at once, and no second opinion can take it away.
+// From this confidence on, a box is a face without a second opinion.
 export const SURE = 0.9;
 // A box is part of a larger face when more than this share of it lies inside.
 const PART_INSIDE = 0.75;

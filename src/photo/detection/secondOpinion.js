@@ -21,10 +21,12 @@ const opinionFactor = (confidence) =>
 // outweigh an opinion that is blind to the face, as it can be in coloured light.
 const clarityFactor = ({ clarity }) => Math.exp(10 * Math.max(0, clarity - 0.4));
 
-// Below this size in source pixels a face is ever harder to recognise, so it takes more evidence.
-const RECOGNISABLE = 40;
-
-const sizeFactor = (box) => Math.min(1, Math.sqrt(areaOf(box)) / RECOGNISABLE) ** 1.5;
+// A small box is seldom somebody who could be recognised, so it takes more evidence. Large photos
+// have less detail to a pixel: small is under 40 px in 0.75 MP, and under 80 px in 12 MP.
+function sizeFactor(box, { width, height }) {
+    const small = 40 * ((width * height) / 0.75e6) ** 0.25;
+    return Math.min(1, Math.sqrt(areaOf(box)) / small) ** 1.5;
+}
 
 // People who stand together have heads of a like size at a like height.
 function rowFactor(box, sure) {
@@ -34,6 +36,12 @@ function rowFactor(box, sure) {
     return (1 + sure.filter(isInRow).length) ** 0.65;
 }
 
+const oddsOf = ({ confidence }) => confidence / (1 - confidence);
+
+// Whether the box is a face whatever a close look shows, so that it need not wait for one.
+export const isBeyondDoubt = (box, photo) =>
+    box.confidence >= SURE || oddsOf(box) * opinionFactor(0) * sizeFactor(box, photo) >= 1;
+
 export default async function secondOpinion(photo, boxes, closeUp, advance) {
     const [sure, doubtful] = partition(boxes, (box) => box.confidence >= SURE);
     const likeliest = orderBy(doubtful, 'confidence', 'desc').slice(0, MOST_LOOKED_AT);
@@ -42,8 +50,11 @@ export default async function secondOpinion(photo, boxes, closeUp, advance) {
     function reconsider(box) {
         const opinion = seen.has(box) ? (seen.get(box)?.confidence ?? 0) : NEUTRAL_OPINION;
         const factor =
-            opinionFactor(opinion) * clarityFactor(box) * sizeFactor(box) * rowFactor(box, sure);
-        const odds = (factor * box.confidence) / (1 - box.confidence);
+            opinionFactor(opinion) *
+            clarityFactor(box) *
+            sizeFactor(box, photo) *
+            rowFactor(box, sure);
+        const odds = oddsOf(box) * factor;
         return { ...box, confidence: Math.min(SURE, odds / (1 + odds)) };
     }
     return [...sure, ...doubtful.map(reconsider)];

@@ -3,6 +3,7 @@ import { range } from 'lodash';
 import detector from '../../../src/api/detector';
 import { centreOf, cornersOf, distanceToRect, rectAround } from '../../../src/editing/geometry';
 import { previewOf } from '../../../src/photo/detection/copies';
+import { isBeyondDoubt } from '../../../src/photo/detection/secondOpinion';
 import settleBoxes from '../../../src/photo/detection/settleBoxes';
 
 jest.mock('../../../src/api/detector', () => ({
@@ -52,6 +53,14 @@ test('a sure face stays sure and loses none of its box, whatever the close-ups s
             expect(settled.confidence).toBe(0.9);
             expect(cornersOf(face).filter((corner) => distanceToRect(corner, settled))).toEqual([]);
             expect(centreOf(settled)).toEqual({ x: expect.closeTo(500), y: expect.closeTo(500) });
+        }),
+    ));
+
+test('a box is shown early exactly when close-ups that see nothing would leave it a face', () =>
+    fc.assert(
+        fc.asyncProperty(share, sides, async (confidence, side) => {
+            const early = box(confidence, side);
+            expect(await countFaces([early])).toBe(Number(isBeyondDoubt(early, PHOTO)));
         }),
     ));
 
