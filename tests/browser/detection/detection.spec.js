@@ -59,7 +59,7 @@ test('a photo one pixel high has no faces, and no error', async ({ app }) => {
     await expect(app.button('Retry')).toBeHidden();
 });
 
-for (const file of ['faces.worker.js', 'faceboxes.bin', 'tfjs-backend-wasm-simd.wasm']) {
+for (const file of ['faces.worker.js', 'faceboxes.bin', 'ssd.bin', 'tfjs-backend-wasm-simd.wasm']) {
     test(`a search fails without ${file}, and Retry works once it is back`, async ({ app }) => {
         await app.page.context().route(`**/${file}`, (route) => route.abort());
         await app.page.reload();
