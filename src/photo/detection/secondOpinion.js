@@ -2,6 +2,7 @@
 // taken for a face. docs/detection.md says what the numbers were tuned on.
 import orderBy from 'lodash/orderBy';
 import partition from 'lodash/partition';
+import sumBy from 'lodash/sumBy';
 import { centreOf } from '../../editing/geometry';
 import { areaOf } from './boxes';
 import lookClosely from './lookClosely';
@@ -28,12 +29,13 @@ function sizeFactor(box, { width, height }) {
     return Math.min(1, Math.sqrt(areaOf(box)) / small) ** 1.5;
 }
 
-// People who stand together have heads of a like size at a like height.
-function rowFactor(box, sure) {
-    const isInRow = (face) =>
-        Math.max(face.h / box.h, box.h / face.h) < 1.5 &&
-        Math.abs(centreOf(face).y - centreOf(box).y) < 1.3 * box.h;
-    return (1 + sure.filter(isInRow).length) ** 0.65;
+// People who stand together have heads of a like size at a like height. A face counts for less the
+// further above or below the box it is, but always for something, as children stand lower.
+function companyFactor(box, sure) {
+    const alike = sure.filter((face) => Math.max(face.h / box.h, box.h / face.h) < 1.5);
+    const headsApart = (face) => (centreOf(face).y - centreOf(box).y) / box.h;
+    const company = sumBy(alike, (face) => 1 / (1 + headsApart(face) ** 2));
+    return (1 + company) ** 0.65;
 }
 
 const oddsOf = ({ confidence }) => confidence / (1 - confidence);
@@ -53,7 +55,7 @@ export default async function secondOpinion(photo, boxes, closeUp, advance) {
             opinionFactor(opinion) *
             clarityFactor(box) *
             sizeFactor(box, photo) *
-            rowFactor(box, sure);
+            companyFactor(box, sure);
         const odds = oddsOf(box) * factor;
         return { ...box, confidence: Math.min(SURE, odds / (1 + odds)) };
     }

@@ -93,6 +93,14 @@ test('a small doubtful box is a face in a row of like faces, and not apart from 
     expect([await among(20, 505), await among(20, 700), await among(45, 505)]).toEqual([9, 8, 8]);
 });
 
+test('a child who stands in front of a row of adults is a face, as faint as she is', async () => {
+    const adults = range(19).map((at) => box(1, 23, { x: 40 * at, y: 460 }));
+    const child = box(0.49, 23);
+    const seen = { opinion: { confidence: 0.22 } };
+    expect(await countFaces([child], seen)).toBe(0);
+    expect(await countFaces([child, ...adults], seen)).toBe(20);
+});
+
 test('a thousand boxes get a bounded number of looks, and no sure face is lost', async () => {
     const boxes = range(1000).map((index) => (index % 2 ? box(0.95, 200) : box(0.25)));
     expect(await countFaces(boxes)).toBe(500);
